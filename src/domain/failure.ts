@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+/** Everything that can keep a tool from a result. No screen sees anything finer. */
+export const FailureKind = z.enum([
+  'offline',
+  'searchLimit',
+  'unitLimit',
+  'keptForTracker',
+  'keyMissing',
+  'keyInvalid',
+  'keyRestricted',
+  'apiDisabled',
+  'insecureAddress',
+  'busy',
+  'refused',
+  'unreadable',
+  'videoNotFound',
+  'channelNotFound',
+  'notInSample',
+  'stopped',
+  'unexpected',
+]);
+export type FailureKind = z.infer<typeof FailureKind>;
+
+interface Wording {
+  message: string;
+  /** A few words, for a row. */
+  brief: string;
+  remedy?: 'settings' | 'waitForReset';
+}
+
+const DAILY_LIMIT: Wording = {
+  message: 'Daily data limit reached, try tomorrow',
+  brief: 'The daily limit was reached',
+  remedy: 'waitForReset',
+};
+const keyProblem = (message: string): Wording => ({ message, brief: 'The data key was refused', remedy: 'settings' });
+
+export const FAILURES: Record<FailureKind, Wording> = {
+  offline: { message: "You're offline — results from history remain available", brief: 'The connection dropped' },
+  searchLimit: DAILY_LIMIT,
+  unitLimit: DAILY_LIMIT,
+  keptForTracker: {
+    message: "Today's last searches are kept for your Tracker checks",
+    brief: 'Searches kept for your Tracker',
+    remedy: 'waitForReset',
+  },
+  keyMissing: keyProblem('This needs a YouTube data key, and none is set'),
+  keyInvalid: keyProblem('Your YouTube data key is not valid'),
+  keyRestricted: keyProblem('Your YouTube data key is restricted to other apps, sites or APIs'),
+  apiDisabled: keyProblem("The YouTube Data API is not enabled for your data key's project"),
+  insecureAddress: {
+    message: 'The data address must use https, unless it is on this device or your home network',
+    brief: 'The data address is not secure',
+  },
+  busy: { message: 'YouTube is busy or having trouble. Try again in a moment', brief: 'YouTube was busy' },
+  refused: { message: 'YouTube refused this request', brief: 'YouTube refused the search' },
+  unreadable: {
+    message: 'The answer was not YouTube data. This network may need you to sign in',
+    brief: 'The answer could not be read',
+  },
+  videoNotFound: { message: 'Video not found or not public', brief: 'Video not found' },
+  channelNotFound: { message: 'Channel not found. Check the link or @handle', brief: 'Channel not found' },
+  notInSample: {
+    message: 'This is not in the sample library. Add a free YouTube data key to use real data',
+    brief: 'This is not in the sample library',
+    remedy: 'settings',
+  },
+  stopped: { message: 'The run was stopped', brief: 'Stopped before its turn' },
+  unexpected: { message: 'Something went wrong in the app. Try again', brief: 'Something went wrong' },
+};
+
+/** Holds only its kind: a transport error carries the request, and so the key. */
+export class Failure extends Error {
+  constructor(readonly kind: FailureKind) {
+    super(FAILURES[kind].message);
+  }
+}
+
+export function failureKindOf(error: unknown): FailureKind {
+  return error instanceof Failure ? error.kind : 'unexpected';
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { DAY_MS, HOUR_MS } from '@/utils/time';
+
+/** The searches that this device has made in one of YouTube's days. */
+export const SearchTally = z.object({
+  day: z.string(),
+  used: z.int().nonnegative(),
+  /** YouTube's last word was that the day is spent, as happens when others share the key. */
+  refused: z.boolean(),
+});
+export type SearchTally = z.infer<typeof SearchTally>;
+
+const PACIFIC_DATE = new Intl.DateTimeFormat('en-US', {
+  timeZone: 'America/Los_Angeles',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
+
+/** YouTube's quota day, as YYYY-MM-DD. */
+export function pacificDay(now: number): string {
+  return PACIFIC_DATE.format(now).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
+}
+
+/** The next Pacific midnight: 07:00 UTC in summer time, else 08:00. */
+export function nextReset(now: number): number {
+  const today = pacificDay(now);
+  const inSummer = Date.parse(today) + DAY_MS + 7 * HOUR_MS;
+  return pacificDay(inSummer) === today ? inSummer + HOUR_MS : inSummer;
+}
+
+export function tallyOn(day: string, tally: SearchTally): SearchTally {
+  return tally.day === day ? tally : { day, used: 0, refused: false };
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { SearchLocale } from './video';
+
+export const MAX_ALERT_THRESHOLD = 50;
+export const PHRASE_COUNTS = [10, 20, 30] as const;
+
+export const ModelSettings = z.object({ url: z.string(), name: z.string() });
+export type ModelSettings = z.infer<typeof ModelSettings>;
+
+export const Settings = z.object({
+  theme: z.enum(['system', 'light', 'dark']),
+  alertThreshold: z.int().min(1).max(MAX_ALERT_THRESHOLD),
+  searchAllowance: z.int().positive(),
+  locale: SearchLocale,
+  /** Subscribers; null until the creator gives a size. */
+  channelSize: z.int().nonnegative().nullable(),
+  phraseCount: z.literal(PHRASE_COUNTS),
+  model: ModelSettings.nullable(),
+});
+export type Settings = z.infer<typeof Settings>;
+
+export function defaultSettings(locale: SearchLocale): Settings {
+  return {
+    theme: 'system',
+    alertThreshold: 5,
+    searchAllowance: 100,
+    locale,
+    channelSize: null,
+    phraseCount: 30,
+    model: null,
+  };
+}

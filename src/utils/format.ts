@@ -1,0 +1,53 @@
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+
+const UNITS = [
+  [1e9, 'B'],
+  [1e6, 'M'],
+  [1e3, 'K'],
+] as const;
+
+/** 9,400 as "9.4K" and 412,000 as "412K". */
+export function compactNumber(value: number): string {
+  const unit = UNITS.find(([size]) => value >= size * 0.9995);
+  if (!unit) return String(Math.round(value));
+  const scaled = value / unit[0];
+  return `${Number(scaled.toFixed(scaled < 10 ? 1 : 0))}${unit[1]}`;
+}
+
+export function groupedNumber(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${groupedNumber(count)} ${count === 1 ? one : many}`;
+}
+
+export function searchCount(count: number): string {
+  return counted(count, 'search', 'searches');
+}
+
+export function shortAge(since: string, until: string): string {
+  const months = differenceInMonths(until, since);
+  if (months >= 12) return `${Math.floor(months / 12)}y`;
+  return months >= 1 ? `${months}mo` : `${Math.max(0, differenceInDays(until, since))}d`;
+}
+
+type Moment = string | number;
+
+export function clockTime(moment: Moment): string {
+  return new Date(moment).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+}
+
+export function shortDate(moment: Moment): string {
+  return new Date(moment).toLocaleDateString(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
+}
+
+export function dateAndTime(moment: Moment): string {
+  return `${shortDate(moment)}, ${clockTime(moment)}`;
+}
+
+/** Joins the facts of a mono line, leaving out those that do not apply. */
+export function dotted(...facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,44 @@
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u061C\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+// Only these ranges are folded: NFKC on everything would also take Thai vowels apart.
+const WIDE_OR_STYLED = /[\uFF01-\uFF9F\u{1D400}-\u{1D7FF}]+/gu;
+const EMOJI = /(?:[\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\uFE0F|\u20E3)\u200D?/gu;
+const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+
+/** One line of text, as it would have been typed on a plain keyboard. */
+export function tidy(text: string): string {
+  return text
+    .replace(LONE_SURROGATE, '')
+    .replace(INVISIBLE, '')
+    .replace(WIDE_OR_STYLED, (run) => run.normalize('NFKC'))
+    .normalize('NFC')
+    .replace(/[‘’‚ʼ]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+export function withoutEmoji(text: string): string {
+  return text.replace(EMOJI, ' ');
+}
+
+/** Lower case, without the stray dot that Turkish İ leaves behind. */
+export function lowerCase(text: string): string {
+  return text.toLowerCase().replace(/i\u0307/g, 'i');
+}
+
+/** For matching that ignores case and accents. */
+export function fold(text: string): string {
+  return lowerCase(tidy(text))
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F\u0591-\u05C7\u064B-\u065F]/g, '')
+    .normalize('NFC');
+}
+
+/** Length as YouTube counts it: in code points. */
+export function characterCount(text: string): number {
+  return [...text].length;
+}
+
+export function capitalize(text: string): string {
+  return text.replace(/^./u, (first) => first.toUpperCase());
+}
