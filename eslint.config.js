@@ -4,7 +4,18 @@ const { defineConfig } = require('eslint/config');
 const TESTS = ['**/__tests__/**', 'test/**', 'e2e/**', '**/*.test.ts'];
 
 // Lowest first: a layer imports only from those before it.
-const LAYERS = ['utils', 'domain', 'config', 'services', 'store', 'theme', 'navigation', 'components', 'features', 'shell'];
+const LAYERS = [
+  'utils',
+  'domain',
+  'config',
+  'services',
+  'store',
+  'theme',
+  'navigation',
+  'components',
+  'features',
+  'shell',
+];
 
 const hermesLacks = (what) => `Hermes, the phone's JavaScript engine, lacks ${what}.`;
 const MISSING_METHODS = ['toSorted', 'throwIfAborted'];
@@ -22,11 +33,18 @@ const MISSING_STATICS = [
 const ITERATOR_HELPERS = '/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/';
 const ITERATOR_SOURCES = '/^(keys|values|entries|matchAll)$/';
 
-const REACT = { group: ['react', 'react-*', 'expo*'], message: 'Rules are plain functions, free of React and the device.' };
+const REACT = {
+  group: ['react', 'react-*', 'expo*'],
+  message: 'Rules are plain functions, free of React and the device.',
+};
 const ESCAPES = { regex: '^\\.\\./\\.\\./', message: 'Import across folders with "@/".' };
 
 function importRule(files, patterns) {
-  return { files, ignores: TESTS, rules: { 'no-restricted-imports': ['error', { patterns: [ESCAPES, ...patterns] }] } };
+  return {
+    files,
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns: [ESCAPES, ...patterns] }] },
+  };
 }
 
 const layerRules = LAYERS.slice(0, -1).flatMap((layer, index) => {
@@ -39,7 +57,10 @@ const layerRules = LAYERS.slice(0, -1).flatMap((layer, index) => {
     regex: '^\\.\\./|^@/features/(?!tools/catalog$)',
     message: 'One feature reaches another through navigation or the tool catalog.',
   };
-  return [importRule(['src/features/**'], [upwards, sideways]), importRule(['src/features/tools/catalog.ts'], [upwards])];
+  return [
+    importRule(['src/features/**'], [upwards, sideways]),
+    importRule(['src/features/tools/catalog.ts'], [upwards]),
+  ];
 });
 
 module.exports = defineConfig([

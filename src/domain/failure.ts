@@ -34,10 +34,17 @@ const DAILY_LIMIT: Wording = {
   brief: 'The daily limit was reached',
   remedy: 'waitForReset',
 };
-const keyProblem = (message: string): Wording => ({ message, brief: 'The data key was refused', remedy: 'settings' });
+const keyProblem = (message: string): Wording => ({
+  message,
+  brief: 'The data key was refused',
+  remedy: 'settings',
+});
 
 export const FAILURES: Record<FailureKind, Wording> = {
-  offline: { message: "You're offline — results from history remain available", brief: 'The connection dropped' },
+  offline: {
+    message: "You're offline — results from history remain available",
+    brief: 'The connection dropped',
+  },
   searchLimit: DAILY_LIMIT,
   unitLimit: DAILY_LIMIT,
   keptForTracker: {

@@ -43,7 +43,9 @@ export const HistoryEntry = z.discriminatedUnion('tool', [
   entryOf('tags', TagChoice.extend({ videosUsed: z.int() })),
   entryOf(
     'extract',
-    TagChoice.extend({ video: Video.pick({ id: true, title: true, channelTitle: true, thumbnailUrl: true }) }),
+    TagChoice.extend({
+      video: Video.pick({ id: true, title: true, channelTitle: true, thumbnailUrl: true }),
+    }),
   ),
   entryOf(
     'hashtags',
@@ -59,7 +61,14 @@ export const HistoryEntry = z.discriminatedUnion('tool', [
   ),
   entryOf(
     'description',
-    z.object({ author: Author, hook: z.string(), body: z.string(), timestamps: texts, hashtags: texts, socials: texts }),
+    z.object({
+      author: Author,
+      hook: z.string(),
+      body: z.string(),
+      timestamps: texts,
+      hashtags: texts,
+      socials: texts,
+    }),
   ),
   entryOf(
     'audit',

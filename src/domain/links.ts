@@ -73,7 +73,8 @@ function channelAt({ host, path: [first = '', second = ''] }: Address): ChannelR
   const page = first.toLowerCase();
   if (host.endsWith('youtu.be')) return null;
   if (first.startsWith('@')) return named('handle', first.slice(1));
-  if (page === 'channel') return second.startsWith('@') ? named('handle', second.slice(1)) : named('id', second);
+  if (page === 'channel')
+    return second.startsWith('@') ? named('handle', second.slice(1)) : named('id', second);
   if (page === 'user') return named('user', second);
   if (page === 'c') return named('custom', second);
   return SITE_PAGES.has(page) ? null : named('custom', first);

@@ -8,7 +8,10 @@ export interface NamedCode {
 }
 
 function table(text: string): NamedCode[] {
-  return listOf(text).map((row) => ({ code: row.slice(0, row.indexOf(' ')), name: row.slice(row.indexOf(' ') + 1) }));
+  return listOf(text).map((row) => ({
+    code: row.slice(0, row.indexOf(' ')),
+    name: row.slice(row.indexOf(' ') + 1),
+  }));
 }
 
 /** Regions that YouTube searches by. Spelled out because Hermes has no Intl.DisplayNames. */

@@ -22,5 +22,8 @@ export function joinTags(tags: readonly string[]): string {
 
 /** Takes tags in order, passing over any that would break the limit. */
 export function tagsThatFit(tags: readonly string[]): string[] {
-  return tags.reduce<string[]>((kept, tag) => (tagCharacters([...kept, tag]) <= TAG_LIMIT ? [...kept, tag] : kept), []);
+  return tags.reduce<string[]>(
+    (kept, tag) => (tagCharacters([...kept, tag]) <= TAG_LIMIT ? [...kept, tag] : kept),
+    [],
+  );
 }

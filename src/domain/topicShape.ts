@@ -10,11 +10,13 @@ export type TopicShape =
   | { kind: 'sentence' };
 
 // Verbs that rarely open a noun phrase: "cook" and "paint" would misread "cook book" and "paint colours".
-const VERBS = listOf(`bake, make, learn, lose, gain, grow, fix, install, create, write, get, become, earn, improve,
+const VERBS =
+  listOf(`bake, make, learn, lose, gain, grow, fix, install, create, write, get, become, earn, improve,
   remove, choose, use, speak, draw, teach, sell, buy, prepare, solve, avoid`);
 const OPENS_WITH_VERB = new RegExp(`^(?:${VERBS.join('|')}) (?!up\\b|ready\\b)`, 'i');
 const HOW_TO = /^how (?:to|do (?:i|you)|can (?:i|you)) (.+?)\??$/i;
-const OPENS_SENTENCE = /^(?:how|why|what|when|where|who|which|is|are|can|do|does|should|will|i|we)(?:'\w+)? /i;
+const OPENS_SENTENCE =
+  /^(?:how|why|what|when|where|who|which|is|are|can|do|does|should|will|i|we)(?:'\w+)? /i;
 
 export function shapeOf(topic: string): TopicShape {
   const action = topic.match(HOW_TO)?.[1] ?? (OPENS_WITH_VERB.test(topic) ? topic : undefined);

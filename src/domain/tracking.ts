@@ -56,7 +56,9 @@ export function isDailyCheckDue(item: TrackedItem, now: number): boolean {
 
 /** When "Check now" is next allowed, or null if it is allowed now. */
 export function manualCheckWait({ lastManualCheckAt }: TrackedItem, now: number): number | null {
-  return lastManualCheckAt && isWithin(HOUR_MS, lastManualCheckAt, now) ? Date.parse(lastManualCheckAt) + HOUR_MS : null;
+  return lastManualCheckAt && isWithin(HOUR_MS, lastManualCheckAt, now)
+    ? Date.parse(lastManualCheckAt) + HOUR_MS
+    : null;
 }
 
 /** The most that the daily checks can still spend before YouTube's day ends. */

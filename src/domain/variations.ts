@@ -4,7 +4,8 @@ import { shapeOf } from './topicShape';
 import { indexText, isUnspaced, shareFound, termsOf } from './words';
 
 // "_" stands for the seed. Each pattern must read well for a thing and for an activity.
-const NOUN = listOf(`_ for beginners, _ tips, best _, _ tutorial, _ guide, _ explained, _ review, _ mistakes, _ ideas,
+const NOUN =
+  listOf(`_ for beginners, _ tips, best _, _ tutorial, _ guide, _ explained, _ review, _ mistakes, _ ideas,
   how to get started with _, _ basics, _ hacks, _ step by step, _ on a budget, _ pros and cons, _ comparison,
   is _ worth it, _ essentials, _ challenge, advanced _, _ alternatives, _ problems, _ secrets, _ myths, _ setup,
   _ checklist, _ facts, _ questions answered, _ before and after, _ for kids`);
@@ -15,8 +16,12 @@ const TASK = listOf(`how to _, how to _ for beginners, how to _ step by step, ho
 const SENTENCE = listOf('_ explained, _ for beginners, _ in simple terms, _ short answer, _ with examples');
 
 const IN_LANGUAGE: Record<string, string[]> = {
-  es: listOf('_ para principiantes, _ consejos, _ tutorial, _ paso a paso, _ trucos, _ guía, _ errores, _ desde cero'),
-  pt: listOf('_ para iniciantes, _ dicas, _ tutorial, _ passo a passo, _ truques, _ guia, _ erros, _ do zero'),
+  es: listOf(
+    '_ para principiantes, _ consejos, _ tutorial, _ paso a paso, _ trucos, _ guía, _ errores, _ desde cero',
+  ),
+  pt: listOf(
+    '_ para iniciantes, _ dicas, _ tutorial, _ passo a passo, _ truques, _ guia, _ erros, _ do zero',
+  ),
   fr: listOf('_ pour débutant, _ astuces, _ tuto, _ conseils, _ avis, _ guide, _ erreurs, _ facile'),
   de: listOf('_ für anfänger, _ tipps, _ anleitung, _ erklärt, _ test, _ fehler, _ grundlagen, _ vergleich'),
   ja: listOf('_ 初心者, _ おすすめ, _ コツ, _ 簡単, _ 解説, _ 入門, _ 基本, _ 比較, _ ランキング, _ 失敗'),

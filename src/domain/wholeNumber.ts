@@ -11,5 +11,7 @@ export function parseWholeNumber(input: string): number | null {
   const [, amount, unit = ''] = text.match(/^(\d{1,4}(?:[.,]\d{1,2})?) ?([km])$/) ?? [];
   if (amount) return Math.round(Number(amount.replace(',', '.')) * (MULTIPLIERS[unit] ?? 1));
   // Indian grouping has pairs before the last three digits.
-  return /^\d{1,10}$|^\d{1,3}(?:[., ']\d{2,3}){0,2}[., ']\d{3}$/.test(text) ? Number(text.replace(/\D/g, '')) : null;
+  return /^\d{1,10}$|^\d{1,3}(?:[., ']\d{2,3}){0,2}[., ']\d{3}$/.test(text)
+    ? Number(text.replace(/\D/g, ''))
+    : null;
 }

@@ -13,6 +13,7 @@ export function clamp(value: number, lowest: number, highest: number): number {
 /** A repeatable number in [0, 1) for a text (FNV-1a with a final mix). */
 export function scatter(text: string): number {
   let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  for (let index = 0; index < text.length; index++)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
   return (Math.imul(hash ^ (hash >>> 15), 0x85ebca6b) >>> 0) / 2 ** 32;
 }

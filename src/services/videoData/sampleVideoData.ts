@@ -1,0 +1,90 @@
+import { Failure, type FailureKind } from '@/domain/failure';
+import type { Upload } from '@/domain/video';
+import { isPresent } from '@/utils/collections';
+import { toIso } from '@/utils/time';
+
+import { type Catalogue, createSampleLibrary } from './sampleLibrary';
+import { SAMPLE_TOPICS } from './sampleTopics';
+import { PAGE_SIZE, type VideoData } from './types';
+
+export interface Suggestion {
+  label: string;
+  value: string;
+}
+
+export interface SampleVideoData extends VideoData {
+  /** Makes every call fail in one way, until it is given null. `videoNotFound` hides every video. */
+  failWith(kind: FailureKind | null): void;
+  /** One-tap inputs. Videos are those that rank for `phrase`, if any do. */
+  suggest(what: 'topics' | 'videos' | 'channels', phrase?: string): Suggestion[];
+}
+
+export function latestUploads({ videos }: Catalogue, channelId: string): Upload[] {
+  return videos
+    .filter((video) => video.channelId === channelId)
+    .sort((a, b) => (a.publishedAt < b.publishedAt ? 1 : -1));
+}
+
+/** The stand-in for YouTube, and what the app runs on without a key. It answers at once and caches nothing. */
+export function createSampleVideoData(): SampleVideoData {
+  let built: Catalogue | undefined;
+  let failure: FailureKind | null = null;
+  const library = (): Catalogue => (built ??= createSampleLibrary(Date.now()));
+
+  async function answer<T>(find: (catalogue: Catalogue) => T | undefined): Promise<T> {
+    if (failure && failure !== 'videoNotFound') throw new Failure(failure);
+    const found = find(library());
+    // "Not found" would be a claim about YouTube, which the library cannot make.
+    if (found === undefined) throw new Failure('notInSample');
+    return found;
+  }
+
+  const video: VideoData['video'] = (wanted) =>
+    answer(({ videos }) => (failure ? null : videos.find(({ id }) => id === wanted)));
+
+  return {
+    search: ({ phrase, pageToken }) =>
+      answer(({ search }) => {
+        const matches = search(phrase);
+        const start = Number(pageToken ?? 0);
+        const end = start + PAGE_SIZE;
+        if (matches.length === 0) return undefined;
+        return {
+          hits: matches.slice(start, end).map(({ id, channelId }) => ({ videoId: id, channelId })),
+          totalResults: matches.length,
+          nextPageToken: end < matches.length ? String(end) : null,
+          fetchedAt: toIso(Date.now()),
+        };
+      }),
+    video,
+    videos: (ids) => Promise.all(ids.map(video)),
+    subscribers: (ids) =>
+      answer(({ channels }) =>
+        ids.map((wanted) => channels.find(({ id }) => id === wanted)?.subscribers ?? null),
+      ),
+    channel: ({ name }) =>
+      answer(({ channels }) =>
+        channels.find(({ id, handle }) => id === name || handle === `@${name.toLowerCase()}`),
+      ),
+    uploads: ({ id }, count) => answer((catalogue) => latestUploads(catalogue, id).slice(0, count)),
+    isFree: async () => true,
+
+    failWith(kind) {
+      failure = kind;
+    },
+
+    suggest(what, phrase = '') {
+      if (what === 'topics') return SAMPLE_TOPICS.map(({ seed }) => ({ label: seed, value: seed }));
+      const { channels, search } = library();
+      if (what === 'channels') {
+        return channels
+          .filter((_, index) => index % 6 === 0)
+          .map(({ title, handle }) => ({ label: title, value: handle ?? '' }));
+      }
+      const ranking = phrase ? search(phrase).slice(1, 4) : [];
+      const videos =
+        ranking.length > 0 ? ranking : SAMPLE_TOPICS.map(({ seed }) => search(seed)[0]).filter(isPresent);
+      return videos.map(({ id, title }) => ({ label: title, value: `https://youtu.be/${id}` }));
+    },
+  };
+}

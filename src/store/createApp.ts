@@ -1,0 +1,133 @@
+import {
+  configureStore,
+  type EnhancedStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Env } from '@/config/env';
+import { defaultSettings, type ModelSettings } from '@/domain/settings';
+import type { DataSource, SearchLocale } from '@/domain/video';
+import type { Ads } from '@/services/ads';
+import type { Notifier, Vault } from '@/services/device/types';
+import { createQueryClient, ResponseCache } from '@/services/responseCache';
+import { Secrets } from '@/services/secrets';
+import { CacheRows } from '@/services/storage/cacheRows';
+import { HistoryStore } from '@/services/storage/historyStore';
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
+import { RowStore } from '@/services/storage/rowStore';
+import { createChatModel } from '@/services/textModel/chatModel';
+import type { TextModel } from '@/services/textModel/types';
+import { createLiveVideoData } from '@/services/videoData/liveVideoData';
+import { createSampleVideoData, type SampleVideoData } from '@/services/videoData/sampleVideoData';
+import type { VideoData } from '@/services/videoData/types';
+import { createYouTubeRequests } from '@/services/videoData/youtubeRequests';
+
+import { restoreSavedState, savingMiddleware } from './persistence';
+import { restored, rootReducer, type RootState } from './rootReducer';
+import { createSearchMeter } from './searchMeter';
+import { sourceChanged, troubleDismissed, troubleFound } from './slices/session';
+
+/** What differs between a phone, a browser and a test. */
+export interface Surroundings {
+  env: Env;
+  storage: KeyValueStorage;
+  vault: Vault;
+  notifier: Notifier;
+  ads: Ads;
+  deviceLocale: SearchLocale;
+}
+
+export interface Services extends Pick<Surroundings, 'env' | 'notifier' | 'ads'> {
+  rows: RowStore;
+  history: HistoryStore;
+  queries: QueryClient;
+  cache: ResponseCache;
+  cacheRows: CacheRows;
+  secrets: Secrets;
+  videoData: Record<DataSource, VideoData> & { sample: SampleVideoData };
+  /** The one in Settings, else the build's, else null. */
+  modelSettings(): ModelSettings | null;
+  textModel(): TextModel | null;
+  /** Reads keys and saved state again, since a background check may have changed them. */
+  reload(): Promise<void>;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+
+export interface App {
+  store: EnhancedStore<RootState> & { dispatch: AppDispatch };
+  services: Services;
+}
+
+/** Builds the store and services and loads saved state. It needs no screen, so the background task uses it too. */
+export async function createApp({
+  env,
+  storage,
+  vault,
+  notifier,
+  ads,
+  deviceLocale,
+}: Surroundings): Promise<App> {
+  const cacheRows = new CacheRows(storage);
+  const rows = new RowStore(storage, {
+    makeRoom: () => cacheRows.clear(),
+    onTrouble: (trouble) => store.dispatch(troubleFound(trouble)),
+    onAllSaved: () => store.dispatch(troubleDismissed('unsaved')),
+  });
+  const queries = createQueryClient();
+  const cache = new ResponseCache(queries, cacheRows);
+  const secrets = new Secrets(vault);
+  const getKey = (): string => secrets.get('dataKey') || env.videoApiKey;
+  const buildModel = env.modelUrl ? { url: env.modelUrl, name: env.modelName } : null;
+
+  const services: Services = {
+    env,
+    notifier,
+    ads,
+    rows,
+    history: new HistoryStore(rows),
+    queries,
+    cache,
+    cacheRows,
+    secrets,
+    videoData: {
+      sample: createSampleVideoData(),
+      live: createLiveVideoData(
+        createYouTubeRequests({ baseUrl: env.videoApiUrl, getKey }),
+        cache,
+        (leave, search) => createSearchMeter(store)(leave, search),
+      ),
+    },
+    modelSettings: () => store.getState().settings.model ?? buildModel,
+    textModel() {
+      // The creator's key goes only to the server that they entered with it.
+      const own = store.getState().settings.model;
+      return own
+        ? createChatModel(own, secrets.get('modelKey'))
+        : buildModel && createChatModel(buildModel, '');
+    },
+    async reload() {
+      await Promise.all([secrets.load(), restoreSavedState(rows, store)]);
+      store.dispatch(sourceChanged(getKey() ? 'live' : 'sample'));
+    },
+  };
+
+  const store: App['store'] = configureStore({
+    reducer: rootReducer,
+    middleware: (defaults) =>
+      // Immer freezes state and the schemas keep it plain; walking whole runs again would slow development builds.
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(savingMiddleware(rows)),
+  });
+
+  store.dispatch(restored({ settings: defaultSettings(deviceLocale) }));
+  await services.reload();
+  return { store, services };
+}

@@ -1,0 +1,45 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { SearchScope } from '@/domain/keywordRun';
+import { auditCredits, FREE_SLOTS, localDay } from '@/domain/quota';
+import { pacificDay, tallyOn } from '@/domain/searchDay';
+import { searchesKeptForChecks } from '@/domain/tracking';
+import { countWhere } from '@/utils/collections';
+
+import type { RootState } from './rootReducer';
+
+export const selectScope = createSelector(
+  [(state: RootState) => state.session.source, (state: RootState) => state.settings.locale],
+  (source, locale): SearchScope => ({ source, locale }),
+);
+
+/** Newest first. */
+export const selectTrackedItems = createSelector([(state: RootState) => state.tracker], (items) =>
+  Object.values(items).sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
+);
+
+/** Sample and live items each have slots of their own. */
+export const selectSlots = createSelector(
+  [
+    selectTrackedItems,
+    (state: RootState) => state.session.source,
+    (state: RootState) => state.quota.bonusSlots,
+  ],
+  (items, source, bonus) => ({
+    used: countWhere(items, (item) => item.source === source),
+    available: FREE_SLOTS + bonus,
+  }),
+);
+
+export function selectAuditCredits(state: RootState, now: number): number {
+  return auditCredits(state.quota, localDay(now));
+}
+
+export function selectSearchesLeft({ searches, settings }: RootState, now: number): number {
+  const { used, refused } = tallyOn(pacificDay(now), searches);
+  return refused ? 0 : Math.max(0, settings.searchAllowance - used);
+}
+
+export function selectSearchesKept(state: RootState, now: number): number {
+  return searchesKeptForChecks(selectTrackedItems(state), now);
+}
