@@ -1,12 +1,13 @@
+import { isPresent } from '@/utils/collections';
 import { characterCount, lowerCase, tidy } from '@/utils/text';
 
 import { shapeOf } from './topicShape';
-import { isFunctionWord } from './words';
+import { isFunctionWord, isUnspaced } from './words';
 
 const MAX_HASHTAG_LENGTH = 60;
 
 /** A valid hashtag from any text, or null when nothing valid is left. */
-export function toHashtag(text: string): string | null {
+function toHashtag(text: string): string | null {
   const body = lowerCase(tidy(text))
     .replace(/\bc\+\+/g, 'cpp')
     .replace(/\b([cf])#/g, '$1sharp')
@@ -15,9 +16,29 @@ export function toHashtag(text: string): string | null {
 }
 
 /** The words of a topic that can stand as a hashtag: "bake", "sourdough" of "how to bake sourdough". */
-export function subjectWords(topic: string): string[] {
+function subjectWords(topic: string): string[] {
   const shape = shapeOf(topic);
   const words = (shape.kind === 'task' ? shape.action : topic).split(' ');
   const meaningful = words.filter((word) => !isFunctionWord(word));
   return meaningful.length > 0 ? meaningful : words;
+}
+
+/** The topic as one hashtag's words: its first few that carry meaning. */
+export function topicCore(topic: string): string {
+  return subjectWords(topic).slice(0, 3).join(' ');
+}
+
+/** Hashtags that name the topic: the whole of it, then its longer words. */
+export function topicHashtags(topic: string): string[] {
+  const words = subjectWords(topic);
+  const whole = topic.split(' ').length <= 4 ? [topic] : [];
+  return toHashtags([
+    topicCore(topic),
+    ...whole,
+    ...words.filter((word) => word.length > 3 || isUnspaced(word)).reverse(),
+  ]);
+}
+
+export function toHashtags(texts: readonly string[]): string[] {
+  return [...new Set(texts.map(toHashtag).filter(isPresent))];
 }

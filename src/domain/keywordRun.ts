@@ -47,14 +47,19 @@ export const KeywordRun = SearchScope.extend({
   expanded: z.boolean(),
   modelFailed: z.boolean(),
   moreIdeas: z.array(Idea),
-  endedBy: FailureKind.nullable(),
 });
 export type KeywordRun = z.infer<typeof KeywordRun>;
 
 export const ShortlistItem = SearchScope.extend({ row: KeywordRow, starredAt: Timestamp });
 export type ShortlistItem = z.infer<typeof ShortlistItem>;
 
-export const RecentSeed = SearchScope.extend({ seed: z.string(), entryKey: z.string(), ranAt: Timestamp });
+export const RecentSeed = SearchScope.extend({
+  seed: z.string(),
+  entryKey: z.string(),
+  ranAt: Timestamp,
+  /** The phrase count and model that it was run with: with others, the same seed is a new run. */
+  recipe: z.string(),
+});
 export type RecentSeed = z.infer<typeof RecentSeed>;
 
 export function scopedKey({ source, locale }: SearchScope, phrase: string): string {

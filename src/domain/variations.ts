@@ -78,3 +78,7 @@ export function variationsOf(seed: string, language: string): string[] {
     .map((pattern) => pattern.replace('_', () => subject))
     .filter((phrase) => phrase !== seed);
 }
+
+export function isLatinScript(text: string): boolean {
+  return !SCRIPTS.some(([letters]) => letters.test(text));
+}

@@ -9,7 +9,7 @@ const WORD = /[\p{L}\p{M}\p{N}]+(?:\.\d+)*[+#]{0,2}/gu;
 
 const FUNCTION_WORDS = new Set(
   listOf(`a, an, the, and, or, but, of, in, on, at, to, for, from, with, by, as, is, are, was, be, do, does, can, i, my,
-    me, you, your, it, its, this, that, we, our, how, what, why, when, which, vs, into, about, so, if, de, del, la, el,
+    me, you, your, it, its, this, that, we, our, how, what, why, when, which, vs, most, more, into, about, so, if, de, del, la, el,
     los, las, en, y, para, con, por, un, una, que, da, e, o, em, com, le, les, des, du, et, pour, der, das, und, mit,
     fur, im`),
 );

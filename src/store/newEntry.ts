@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { EntryOf, ToolId } from '@/domain/history';
+import type { HistoryEntry } from '@/domain/history';
 import { toIso } from '@/utils/time';
 
-export type Draft<Tool extends ToolId> = Pick<
-  EntryOf<Tool>,
-  'tool' | 'input' | 'title' | 'sample' | 'output'
->;
+type Stamp = Pick<HistoryEntry, 'id' | 'createdAt' | 'pinned'>;
 
-export function newEntry<Tool extends ToolId>(draft: Draft<Tool>): EntryOf<Tool> {
-  return { ...draft, id: randomUUID(), createdAt: toIso(Date.now()), pinned: false } as EntryOf<Tool>;
+/** What a tool produces: an entry that has not been saved yet. */
+export type Draft<Entry = HistoryEntry> = Entry extends HistoryEntry ? Omit<Entry, keyof Stamp> : never;
+
+export function newEntry<Made extends Draft>(draft: Made): Made & Stamp {
+  return { ...draft, id: randomUUID(), createdAt: toIso(Date.now()), pinned: false };
 }

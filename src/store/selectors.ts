@@ -43,3 +43,8 @@ export function selectSearchesLeft({ searches, settings }: RootState, now: numbe
 export function selectSearchesKept(state: RootState, now: number): number {
   return searchesKeptForChecks(selectTrackedItems(state), now);
 }
+
+export function selectSlotsInWords(state: RootState): string {
+  const { used, available } = selectSlots(state);
+  return `${used} of ${available} slots used`;
+}

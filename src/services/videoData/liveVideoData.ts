@@ -44,14 +44,14 @@ export function createLiveVideoData(
     id ? cache.get({ key: ['subscribers', id], schema: Count }, () => subscriberPool.load(id)) : null;
 
   return {
-    async search(query, { reuse = () => true, leave = 0, guard = (spend) => spend() } = {}) {
+    async search(query, { reuse = () => true, leave = 0, guard } = {}) {
       const entry = searchEntry(query);
       const held = await cache.peek(entry);
       if (held && reuse(held)) return held;
       // The cache is asked again, since another tool may have made this search while it waited its turn.
-      return inTurn(() =>
-        guard(() => cache.get(entry, () => meter(leave, () => requests.search(query)), reuse)),
-      );
+      const spend = (): Promise<SearchPage> =>
+        cache.get(entry, () => meter(leave, () => requests.search(query)), reuse);
+      return inTurn(() => (guard ? guard(spend) : spend()));
     },
     videos: (ids) => Promise.all(ids.map((id) => video(id))),
     video: (id) => video(id, isPresent),

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { GAP, RADIUS } from '@/theme/measures';
+import { themedStyles } from '@/theme/useTheme';
+
+import { Touchable, type TouchableProps } from './Touchable';
+
+export function Card({ featured, style, ...rest }: ViewProps & { featured?: boolean }): ReactElement {
+  const styles = useStyles();
+  return <View {...rest} style={[styles.card, styles.padded, featured && styles.featured, style]} />;
+}
+
+export function CardButton({ style, ...rest }: TouchableProps): ReactElement {
+  const styles = useStyles();
+  return <Touchable {...rest} style={[styles.card, styles.padded, style]} />;
+}
+
+interface RowProps extends TouchableProps {
+  /** Controls of its own, kept outside the row's button so that screen readers reach them. */
+  actions?: ReactElement;
+  featured?: boolean;
+}
+
+export function CardRow({ actions, featured, testID, ...rest }: RowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View testID={testID} style={[styles.card, styles.row, featured && styles.featured]}>
+      <Touchable
+        {...rest}
+        style={[styles.padded, styles.row, styles.main, actions && styles.beforeActions]}
+      />
+      {actions}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { borderRadius: RADIUS.card, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  padded: { paddingVertical: 12, paddingHorizontal: 13, gap: GAP },
+  featured: { borderColor: colors.accent },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: { flex: 1, gap: 12 },
+  beforeActions: { paddingRight: 0 },
+}));

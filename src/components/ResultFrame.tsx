@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
+
+import type { Author } from '@/domain/history';
+import { useServices } from '@/store/hooks';
+import { GAP } from '@/theme/measures';
+
+import { Button } from './Button';
+import { ErrorText } from './Field';
+import { Page, Pinned, Row } from './layout';
+import { Notice } from './Notice';
+import { Type } from './Type';
+import { useTakeAway } from './useTakeAway';
+
+export const AUTHOR_NOTES: Record<Author, string> = {
+  model: 'Written by your model.',
+  modelAndTemplates: 'Written by your model, and filled out from local templates.',
+  modelFailed: 'The model failed, so this is from local templates.',
+  templates: 'From local templates. Set up a model in Settings for fresh wording.',
+};
+
+export function SampleNotice(): ReactElement {
+  return <Notice message="Sample data: invented videos and channels, not from YouTube." />;
+}
+
+interface Props {
+  sample: boolean;
+  /** Ready to paste. */
+  copyText: string;
+  shareText?: string;
+  /** Why the result cannot be copied as it stands. */
+  refusal?: string;
+  /** Says whose data this is. Shown under live results. */
+  credit?: string;
+  extraButton?: ReactNode;
+  scrollProps?: ScrollViewProps;
+  children: ReactNode;
+}
+
+/** Any tool's result, live or from History, with Copy and Share always in reach. */
+export function ResultFrame(props: Props): ReactElement {
+  const {
+    sample,
+    copyText,
+    shareText = copyText,
+    refusal,
+    credit,
+    extraButton,
+    scrollProps,
+    children,
+  } = props;
+  const { Banner } = useServices().ads;
+  const { copy, share } = useTakeAway(sample);
+  const disabled = !!refusal || copyText === '';
+  return (
+    <>
+      <Page {...scrollProps}>
+        {sample && <SampleNotice />}
+        {children}
+        {!sample && !!credit && (
+          <Type voice="note" centered>
+            {credit}
+          </Type>
+        )}
+        <Banner />
+      </Page>
+      <Pinned gap={6} style={{ paddingTop: GAP }}>
+        {!!refusal && <ErrorText>{refusal}</ErrorText>}
+        <Row wrap gap={8}>
+          {extraButton}
+          <Button
+            grow
+            testID="copy"
+            kind={extraButton ? 'secondary' : 'primary'}
+            icon="copy-outline"
+            label="Copy"
+            disabled={disabled}
+            onPress={() => copy(copyText)}
+          />
+          <Button
+            grow
+            testID="share"
+            kind="secondary"
+            icon="share-outline"
+            label="Share"
+            disabled={disabled}
+            onPress={() => share(shareText)}
+          />
+        </Row>
+      </Pinned>
+    </>
+  );
+}

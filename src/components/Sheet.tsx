@@ -1,0 +1,137 @@
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  PanResponder,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_WIDTH, GUTTER, RADIUS } from '@/theme/measures';
+import { useReducedMotion } from '@/theme/useReducedMotion';
+import { themedStyles } from '@/theme/useTheme';
+
+import { IconButton } from './Button';
+import { Column, Page, Pinned, Row } from './layout';
+import { Type } from './Type';
+
+const RISE = 48;
+const DRAG_TO_CLOSE = 90;
+/** The second tap of a double tap lands on the backdrop, and must not close what the first one opened. */
+const BACKDROP_DELAY_MS = 350;
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Stays in reach while the rest scrolls. */
+  footer?: ReactNode;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** Open for as long as it is mounted. As a Modal, it takes Android's Back and the Escape key before its screen does. */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  footer,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(reducedMotion ? 0 : RISE));
+  const [openedAt] = useState(() => performance.now());
+
+  useEffect(() => settle(offset), [offset]);
+
+  const drag = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
+        onPanResponderRelease: (_, { dy }) => (dy > DRAG_TO_CLOSE ? onClose() : settle(offset)),
+        onPanResponderTerminate: () => settle(offset),
+      }),
+    [offset, onClose],
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + 16 }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={() => performance.now() - openedAt > BACKDROP_DELAY_MS && onClose()}
+        />
+        <Animated.View
+          style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: offset }] }]}
+        >
+          <View {...drag.panHandlers}>
+            <View style={styles.grabber} />
+            <Row gap={0} style={styles.header}>
+              {leading}
+              <Column fill gap={2} style={!!leading && styles.afterLeading}>
+                <Type
+                  role="heading"
+                  aria-level={2}
+                  voice={title.length > 28 ? 'name' : 'title'}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {title}
+                </Type>
+                {!!subtitle && <Type voice="note">{subtitle}</Type>}
+              </Column>
+              {trailing}
+              <IconButton icon="close" label="Close" testID="sheet-close" onPress={onClose} />
+            </Row>
+          </View>
+          {children && <Page style={styles.body}>{children}</Page>}
+          {footer && <Pinned gap={2}>{footer}</Pinned>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function settle(offset: Animated.Value): void {
+  Animated.timing(offset, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start();
+}
+
+const useStyles = themedStyles((colors) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.shade },
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+  grabber: {
+    width: 38,
+    height: 4,
+    marginTop: 9,
+    borderRadius: 2,
+    alignSelf: 'center',
+    backgroundColor: colors.line,
+  },
+  header: { paddingLeft: GUTTER, paddingRight: 6, paddingTop: 8, paddingBottom: 12 },
+  afterLeading: { marginLeft: 12 },
+  body: { flexGrow: 0 },
+}));

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { type FailureKind, failureKindOf } from '@/domain/failure';
+import { entryKey, type EntryOf, type HistoryEntry, type ToolId } from '@/domain/history';
+import type { AppThunk } from '@/store/createApp';
+import { useAppDispatch, useServices } from '@/store/hooks';
+import { type Draft, newEntry } from '@/store/newEntry';
+
+export interface ToolRun<Tool extends ToolId, Input> {
+  start(input: Input): void;
+  pending: boolean;
+  entry?: EntryOf<Tool>;
+  failure?: FailureKind;
+}
+
+/**
+ * Runs a tool and saves its result to History. However often it is tapped, one result gives one entry
+ * and one call of `onNewEntry`, and only the latest input's answer is used.
+ */
+export function useToolRun<Tool extends ToolId, Input>(
+  produce: (input: Input) => AppThunk<Promise<Draft & { tool: Tool }>>,
+  onNewEntry?: () => void,
+): ToolRun<Tool, Input> {
+  const dispatch = useAppDispatch();
+  const { history } = useServices();
+  const underWay = useRef<string>(null);
+  const latest = useRef<{ draft: string; entry: HistoryEntry }>(null);
+
+  async function save(draft: Draft): Promise<HistoryEntry> {
+    const text = JSON.stringify(draft);
+    const same = latest.current?.draft === text && (await history.read(entryKey(latest.current.entry)));
+    if (same) return same;
+    const entry = newEntry(draft);
+    latest.current = { draft: text, entry };
+    void history.save(entry);
+    onNewEntry?.();
+    return entry;
+  }
+
+  const { mutate, isPending, data, error } = useMutation({
+    async mutationFn(input: Input) {
+      const isLatest = (): boolean => underWay.current === JSON.stringify(input);
+      try {
+        const draft = await dispatch(produce(input));
+        return isLatest() ? ((await save(draft)) as EntryOf<Tool>) : undefined;
+      } finally {
+        if (isLatest()) underWay.current = null;
+      }
+    },
+  });
+
+  function start(input: Input): void {
+    if (underWay.current === JSON.stringify(input)) return;
+    underWay.current = JSON.stringify(input);
+    mutate(input);
+  }
+
+  return { start, pending: isPending, entry: data, failure: error ? failureKindOf(error) : undefined };
+}

@@ -1,0 +1,6 @@
+export const GUTTER = 18;
+export const GAP = 10;
+/** The smallest thing that a thumb can hit. */
+export const TARGET = 44;
+export const COLUMN_WIDTH = 560;
+export const RADIUS = { card: 14, field: 12, sheet: 24 };
