@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { Type } from '@/components/Type';
+import { useAppSelector, useSelectorNow } from '@/store/hooks';
+import { selectSearchesKept, selectSearchesLeft } from '@/store/selectors';
+import { searchCount } from '@/utils/format';
+
+import { useSeedCost } from './runCost';
+
+export function costInWords(cost: number): string {
+  return cost === 0 ? 'no searches' : `up to ${searchCount(cost)}`;
+}
+
+function LiveCost({ seed }: { seed: string }): ReactElement {
+  const cost = useSeedCost(seed);
+  const left = useSelectorNow(selectSearchesLeft);
+  const kept = Math.min(left, useSelectorNow(selectSearchesKept));
+  const fallsShort = cost > left - kept;
+  return (
+    <Type voice="note" testID="run-cost" color={fallsShort ? 'bad' : 'softInk'}>
+      {`This run costs ${costInWords(cost)}. ${left} left today, as counted on this device`}
+      {kept > 0 ? `, with ${kept} kept for your Tracker.` : '.'}
+      {fallsShort && ' It may stop early.'}
+    </Type>
+  );
+}
+
+/** What running a seed would cost, shown before it is run. */
+export function CostLine({ seed }: { seed: string }): ReactElement {
+  const isLive = useAppSelector((state) => state.session.source) === 'live';
+  return isLive ? (
+    <LiveCost seed={seed} />
+  ) : (
+    <Type voice="note">On sample data until you add a key in Settings.</Type>
+  );
+}

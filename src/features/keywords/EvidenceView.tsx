@@ -1,0 +1,129 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+
+import { Column, Row } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { Thumbnail } from '@/components/Thumbnail';
+import { Touchable } from '@/components/Touchable';
+import { SectionLabel, Type } from '@/components/Type';
+import type { Evidence, RankedVideo } from '@/domain/keywordRun';
+import { watchUrl } from '@/domain/links';
+import { RADIUS } from '@/theme/measures';
+import { themedStyles } from '@/theme/useTheme';
+import { compactNumber, counted, dotted, shortAge } from '@/utils/format';
+
+import type { Scores } from './assessment';
+import { isWithinReach } from './opportunity';
+import { bandOf, isSkewed, knownViews, meanViews, RESULT_CAP } from './scoring';
+import { BAND_COLORS } from './wording';
+
+interface Props {
+  evidence: Evidence;
+  scores: Scores;
+  channelSize: number | null;
+  sample: boolean;
+}
+
+function TopVideo({ video, evidence, channelSize, sample }: Props & { video: RankedVideo }): ReactElement {
+  const styles = useStyles();
+  const facts = dotted(
+    video.views === null ? 'views hidden' : `${compactNumber(video.views)} views`,
+    shortAge(video.publishedAt, evidence.measuredAt),
+    video.subscribers === null ? 'subs unknown' : `${compactNumber(video.subscribers)} subs`,
+  );
+  const content = (
+    <Row>
+      <Thumbnail videoId={video.id} url={video.thumbnailUrl} />
+      <Column fill gap={1}>
+        <Type voice="smallName" numberOfLines={1}>
+          {video.title}
+        </Type>
+        <Type voice="measure">
+          {facts}
+          {isWithinReach(video.subscribers, channelSize) && (
+            <Type voice="measure" color="good">
+              {channelSize === null ? ' · small' : ' · in\u00A0reach'}
+            </Type>
+          )}
+        </Type>
+      </Column>
+    </Row>
+  );
+  // An invented video has no page on YouTube.
+  if (sample) return <Column style={styles.video}>{content}</Column>;
+  return (
+    <Touchable
+      role="link"
+      testID="top-video"
+      aria-label={`${video.title}, by ${video.channelTitle}. ${facts}. Opens on YouTube`}
+      onPress={() => void Linking.openURL(watchUrl(video.id))}
+      style={styles.video}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+function viewsInWords({ top }: Evidence): string {
+  const average = meanViews(top);
+  if (top.length === 0) return 'No videos were found';
+  return average === null
+    ? 'View counts are hidden'
+    : `Top ${top.length} average ${compactNumber(average)} views`;
+}
+
+/** The figures in words, and the videos that they come from. */
+export function EvidenceView(props: Props): ReactElement {
+  const styles = useStyles();
+  const { evidence, scores } = props;
+  const { top, totalResults } = evidence;
+  const band = scores.volume === null ? null : bandOf(scores.volume);
+  return (
+    <>
+      <Row wrap gap={8} style={styles.tiles}>
+        <Column gap={0} style={styles.tile}>
+          <Type voice="measure">Volume</Type>
+          <Type voice="bigFigure">
+            {`${scores.volume ?? '–'} `}
+            <Type voice="measure" color={band ? BAND_COLORS[band] : 'softInk'}>
+              {band ?? 'Unknown'}
+            </Type>
+          </Type>
+          <Type voice="note">{viewsInWords(evidence)}</Type>
+        </Column>
+        <Column gap={0} style={styles.tile}>
+          <Type voice="measure">Competition</Type>
+          <Type voice="bigFigure">{scores.competition}</Type>
+          <Type voice="note">
+            {totalResults >= RESULT_CAP ? '1M+ results (the cap)' : counted(totalResults, 'result')}
+          </Type>
+        </Column>
+      </Row>
+      {isSkewed(top) && (
+        <Notice
+          message={`One video with ${compactNumber(knownViews(top)[0] ?? 0)} views skews the average, so volume overstates demand.`}
+        />
+      )}
+      {top.length > 0 && (
+        <Column gap={2}>
+          <SectionLabel>Who ranks now</SectionLabel>
+          {top.map((video) => (
+            <TopVideo key={video.id} video={video} {...props} />
+          ))}
+        </Column>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 130,
+    padding: 11,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.well,
+  },
+  video: { paddingVertical: 3 },
+}));

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+
+import { IconButton } from '@/components/Button';
+import { Page, Pinned } from '@/components/layout';
+import { SampleSuggestions } from '@/components/SampleSuggestions';
+import { Screen } from '@/components/Screen';
+import type { ToolScreenProps } from '@/components/tool';
+import { ToolInput } from '@/components/ToolInput';
+import { useToolField } from '@/components/useToolField';
+import { entryKey } from '@/domain/history';
+import { seedInput } from '@/domain/inputs';
+import { useAppNavigation, useToolParams } from '@/navigation/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useSavedEntry } from '@/store/useSavedEntry';
+
+import { CostLine } from './CostLine';
+import { KeywordResult } from './KeywordResult';
+import { OptionsSheet } from './OptionsSheet';
+import { startRun } from './runActions';
+import { RecentSeeds, Shortlist } from './StartingPoints';
+
+export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const [showingOptions, setShowingOptions] = useState(false);
+  const [isTyping, setTyping] = useState(false);
+
+  // The run on screen is named in the address, so that a reload finds it again without spending anything.
+  const { entry: key } = useToolParams();
+  const open = useAppSelector((state) => (key ? state.keywordRuns[key]?.entry : undefined));
+  const saved = useSavedEntry(open ? undefined : key);
+  const entry = open ?? (saved?.tool === 'keywords' ? saved : undefined);
+
+  const field = useToolField(seedInput, async (seed) => {
+    setTyping(false);
+    const started = await dispatch(startRun(seed));
+    navigation.setParams({ q: seed, entry: entryKey(started.entry) });
+  });
+  const isNewSeed = seedInput.safeParse(field.value).data !== entry?.output.seed;
+  const samples = <SampleSuggestions of="topics" onPick={field.submit} />;
+
+  return (
+    <Screen
+      title={tool.name}
+      action={
+        <IconButton
+          round
+          testID="options"
+          icon="options-outline"
+          label="Options"
+          onPress={() => setShowingOptions(true)}
+        />
+      }
+    >
+      <Pinned gap={6}>
+        <ToolInput
+          field={field}
+          label="Seed keyword"
+          placeholder="What is your video about?"
+          runLabel="Find keywords"
+          onFocus={() => setTyping(true)}
+        />
+        {(!entry || isNewSeed || isTyping) && <CostLine seed={field.value} />}
+      </Pinned>
+      {entry && field.value !== '' ? (
+        <KeywordResult key={entry.id} entry={entry}>
+          {samples}
+        </KeywordResult>
+      ) : (
+        <Page gap={18}>
+          {samples}
+          <RecentSeeds onPick={field.submit} />
+          <Shortlist />
+        </Page>
+      )}
+      {showingOptions && <OptionsSheet onClose={() => setShowingOptions(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/layout';
+import { Sheet } from '@/components/Sheet';
+import { Touchable } from '@/components/Touchable';
+import { Type } from '@/components/Type';
+import { firstMessage, seedInput } from '@/domain/inputs';
+import type { Idea } from '@/domain/keywordRun';
+import { phraseKey } from '@/domain/phrase';
+import { useAppDispatch, useAppSelector, useSelectorNow } from '@/store/hooks';
+import { selectSearchesLeft } from '@/store/selectors';
+import type { OpenRun } from '@/store/slices/keywordRuns';
+
+import { scoresOf } from './assessment';
+import { addIdea } from './runActions';
+import { ScoreRing } from './ScoreRing';
+import { ORIGINS, sentenceFor } from './wording';
+
+function IdeaLine({
+  idea,
+  run,
+  onChoose,
+}: {
+  idea: Idea;
+  run: OpenRun;
+  onChoose(idea: Idea): void;
+}): ReactElement {
+  const channelSize = useAppSelector((state) => state.settings.channelSize);
+  const row = run.entry.output.rows.find(({ phrase }) => phrase === idea.phrase);
+  const scores = row ? scoresOf(row, channelSize) : null;
+  const status = row && (run.scoring.includes(idea.phrase) ? 'Scoring…' : sentenceFor(row, scores));
+  // An idea stays in its place once chosen, so that a second tap cannot land on its neighbour.
+  return (
+    <Touchable
+      testID="idea"
+      aria-label={row ? `${idea.phrase}: added. ${status}` : `Score ${idea.phrase}`}
+      onPress={() => onChoose(idea)}
+    >
+      <Row>
+        <Column fill gap={0}>
+          <Type voice="smallName">{idea.phrase}</Type>
+          <Type voice="note">{status ? `Added. ${status}` : ORIGINS[idea.origin]}</Type>
+        </Column>
+        {row ? (
+          <ScoreRing scores={scores} size={36} />
+        ) : (
+          <Icon name="add-circle-outline" size={26} color="accentText" />
+        )}
+      </Row>
+    </Touchable>
+  );
+}
+
+export function MoreIdeasSheet({ run, onClose }: { run: OpenRun; onClose(): void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const left = useSelectorNow(selectSearchesLeft);
+  const [typed, setTyped] = useState<{ text: string; error?: string }>({ text: '' });
+  const { rows, moreIdeas, source } = run.entry.output;
+  const own = rows.filter((row) => row.origin === 'typed').reverse();
+  const choose = (idea: Idea): void => void dispatch(addIdea(run.entry, idea));
+
+  function addOwn(): void {
+    const { data: phrase, error } = seedInput.safeParse(typed.text);
+    if (error) return setTyped({ ...typed, error: firstMessage(error) });
+    if (rows.some((row) => phraseKey(row.phrase) === phraseKey(phrase))) {
+      return setTyped({ ...typed, error: 'That phrase is already in the list' });
+    }
+    choose({ phrase, origin: 'typed' });
+    setTyped({ text: '' });
+  }
+
+  return (
+    <Sheet
+      title="More ideas"
+      subtitle={
+        source === 'live'
+          ? `Each costs one search when you choose it. ${left} left today.`
+          : 'From sample data.'
+      }
+      onClose={onClose}
+    >
+      <Field
+        testID="own-phrase"
+        icon="create-outline"
+        label="Your own phrase"
+        placeholder="Type your own phrase"
+        value={typed.text}
+        error={typed.error}
+        onChangeText={(text) => setTyped({ text })}
+        onSubmitEditing={addOwn}
+        beside={<Button iconOnly icon="add" label="Score your phrase" onPress={addOwn} />}
+      />
+      {[...own, ...moreIdeas.filter(({ phrase }) => !own.some((row) => row.phrase === phrase))].map(
+        (idea) => (
+          <IdeaLine key={idea.phrase} idea={idea} run={run} onChoose={choose} />
+        ),
+      )}
+      {moreIdeas.length === 0 && (
+        <Type voice="note">
+          {run.jobs > 0
+            ? 'Ideas appear when the run ends.'
+            : 'The videos fetched so far suggest nothing more.'}
+        </Type>
+      )}
+    </Sheet>
+  );
+}

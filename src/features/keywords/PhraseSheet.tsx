@@ -1,0 +1,113 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button, TextButton } from '@/components/Button';
+import { Row } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { Type } from '@/components/Type';
+import { useTakeAway } from '@/components/useTakeAway';
+import type { KeywordRow, SearchScope } from '@/domain/keywordRun';
+import { useMoves } from '@/navigation/hooks';
+import type { HandOffRoute } from '@/navigation/routes';
+import { useAppSelector } from '@/store/hooks';
+import { dateAndTime, dotted } from '@/utils/format';
+
+import { scoresOf } from './assessment';
+import { costInWords } from './CostLine';
+import { EvidenceView } from './EvidenceView';
+import { useSeedCost } from './runCost';
+import { ScoreGuide } from './ScoreGuide';
+import { ScoreRing } from './ScoreRing';
+import { StarButton } from './StarButton';
+import { ESTIMATES_NOTE, ORIGINS, sentenceFor } from './wording';
+
+interface Props {
+  row: KeywordRow;
+  scope: SearchScope;
+  onClose(): void;
+}
+
+function ExploreButton({ phrase, onPress }: { phrase: string; onPress(): void }): ReactElement {
+  const isLive = useAppSelector((state) => state.session.source) === 'live';
+  const cost = useSeedCost(phrase);
+  return (
+    <TextButton
+      testID="explore"
+      label={dotted('Explore this phrase', isLive && costInWords(cost))}
+      onPress={onPress}
+    />
+  );
+}
+
+export function PhraseSheet({ row, scope, onClose }: Props): ReactElement {
+  const { phrase, evidence } = row;
+  const moves = useMoves();
+  const sample = scope.source === 'sample';
+  const { copy } = useTakeAway(sample);
+  const channelSize = useAppSelector((state) => state.settings.channelSize);
+  const [showingGuide, setShowingGuide] = useState(false);
+  const scores = scoresOf(row, channelSize);
+
+  const closingThen = (act: () => void) => (): void => {
+    onClose();
+    act();
+  };
+  const to = (route: HandOffRoute): (() => void) =>
+    closingThen(() => moves.handOff(route, phrase, scope.locale));
+
+  const footer = (
+    <>
+      <Row wrap gap={8}>
+        <Button grow testID="send-to-tags" icon="pricetags-outline" label="Get tags" onPress={to('tags')} />
+        <Button
+          grow
+          testID="send-to-tracker"
+          kind="secondary"
+          icon="trending-up-outline"
+          label="Track rank"
+          onPress={to('trackerAdd')}
+        />
+      </Row>
+      <Row wrap gap={0} style={{ justifyContent: 'space-around', columnGap: 16 }}>
+        <TextButton label="Titles" onPress={to('titles')} />
+        <TextButton label="Description" onPress={to('description')} />
+        <TextButton label="Copy" onPress={closingThen(() => copy(phrase))} />
+        {row.origin !== 'seed' && (
+          <ExploreButton phrase={phrase} onPress={closingThen(() => moves.handOff('keywords', phrase))} />
+        )}
+      </Row>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={phrase}
+      subtitle={sentenceFor(row, scores)}
+      leading={<ScoreRing scores={scores} size={54} />}
+      trailing={<StarButton row={row} scope={scope} />}
+      footer={footer}
+      onClose={onClose}
+    >
+      {evidence && scores && (
+        <EvidenceView evidence={evidence} scores={scores} channelSize={channelSize} sample={sample} />
+      )}
+      {evidence && row.problem && (
+        <Notice message="Channel sizes could not be loaded, so the score may be too low." />
+      )}
+      <Type voice="measure">
+        {dotted(ORIGINS[row.origin], scope.locale.region, evidence && dateAndTime(evidence.measuredAt))}
+      </Type>
+      <Type voice="note">
+        {sample ? 'Sample data: these videos are invented, not from YouTube.' : ESTIMATES_NOTE}
+      </Type>
+      {evidence &&
+        (showingGuide ? (
+          <ScoreGuide evidence={evidence} channelSize={channelSize} />
+        ) : (
+          <Row>
+            <TextButton label="How is this scored?" onPress={() => setShowingGuide(true)} />
+          </Row>
+        ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Column } from '@/components/layout';
+import { Type } from '@/components/Type';
+import type { Evidence } from '@/domain/keywordRun';
+import { compactNumber } from '@/utils/format';
+
+import { FAIR_FROM, GOOD_FROM, OPENINGS, opportunityOf } from './opportunity';
+
+/** The opportunity rule, worked through with this phrase's own figures. */
+export function ScoreGuide({
+  evidence,
+  channelSize,
+}: {
+  evidence: Evidence;
+  channelSize: number | null;
+}): ReactElement {
+  const { score, medianViews, relevance, demand, room, fit } = opportunityOf(evidence, channelSize);
+  const reach = channelSize === null ? 'under 100K subscribers' : 'up to ten times your size';
+  const [d, r, f] = [demand, room, fit].map((factor) => factor.toFixed(2));
+  const steps = [
+    `Demand is ${d}. It runs from 0 at a median of 100 views to 1 at a million, and here the top five’s median is ${compactNumber(medianViews)}.`,
+    `Room is ${r}. Each of the five places counts ${OPENINGS.withinReach} for a channel ${reach}, ${OPENINGS.old} for a video over two years old and ${OPENINGS.untitled} for a title without the phrase, up to 1.`,
+    `Fit is ${f}. The top titles and tags hold ${Math.round(relevance * 100)}% of the phrase’s words; 50% gives 0 and 90% gives 1.`,
+    `Opportunity is 100 × ${d} × (0.2 + 0.8 × ${r}) × ${f}, about ${score}.`,
+  ];
+  return (
+    <Column gap={6}>
+      {(score === null ? [] : steps).map((step) => (
+        <Type key={step} voice="note" color="ink">
+          {step}
+        </Type>
+      ))}
+      <Type voice="note">
+        {`Opportunity weighs demand against room, and needs three visible view counts. ${GOOD_FROM} and up is good, and ${FAIR_FROM} and up is fair. It is a rule of thumb, not a prediction.`}
+      </Type>
+    </Column>
+  );
+}

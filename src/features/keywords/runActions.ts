@@ -1,0 +1,159 @@
+import pLimit from 'p-limit';
+
+import { entryKey } from '@/domain/history';
+import { type Idea, type KeywordRun, needsScoring, scopedKey, unscoredRow } from '@/domain/keywordRun';
+import { phraseKey } from '@/domain/phrase';
+import { CACHE_LIFETIME_MS } from '@/services/storage/cacheRows';
+import type { AppThunk } from '@/store/createApp';
+import { newEntry } from '@/store/newEntry';
+import { selectScope } from '@/store/selectors';
+import { seedRun } from '@/store/slices/recentSeeds';
+import { uniqueBy } from '@/utils/collections';
+import { isWithin } from '@/utils/time';
+
+import { modelIdeas, variationIdeas, videoIdeas } from './expansions';
+import { isRunning, type Job, type RunEntry, runJob, stopRuns, unfinishedWork } from './runJob';
+
+const recipe = (): AppThunk<string> => (_dispatch, getState, services) =>
+  `${getState().settings.phraseCount} ${services.textModel()?.id ?? ''}`.trim();
+
+/** The run that this seed had in the last six hours with today's options, if it is still there. */
+export function findRecentRun(seed: string): AppThunk<Promise<RunEntry | undefined>> {
+  return async (dispatch, getState, { history }) => {
+    const wanted = scopedKey(selectScope(getState()), seed);
+    const recent = getState().recentSeeds.find((other) => scopedKey(other, other.seed) === wanted);
+    if (
+      !recent ||
+      recent.recipe !== dispatch(recipe()) ||
+      !isWithin(CACHE_LIFETIME_MS, recent.ranAt, Date.now())
+    )
+      return;
+    const entry = isRunning(recent.entryKey)
+      ? getState().keywordRuns[recent.entryKey]?.entry
+      : await history.read(recent.entryKey);
+    return entry?.tool === 'keywords' ? entry : undefined;
+  };
+}
+
+function chooseExpansions(job: Job): AppThunk<Promise<{ ideas: Idea[]; modelFailed: boolean }>> {
+  return async (_dispatch, _getState, { textModel, cache }) => {
+    const { seed, locale, source } = job.current();
+    const model = textModel();
+    if (!model)
+      return {
+        ideas: videoIdeas(seed, locale.language, await job.scorer.firstPageVideos(seed)),
+        modelFailed: false,
+      };
+    // A seed that the sample library lacks ends here, not in thirty rows that it lacks too.
+    if (source === 'sample') await job.scorer.firstPageVideos(seed);
+    try {
+      return {
+        ideas: await modelIdeas({ model, cache, signal: job.signal }, seed, locale.language),
+        modelFailed: false,
+      };
+    } catch (error) {
+      if (job.signal.aborted) throw error;
+      return { ideas: variationIdeas(seed, locale.language), modelFailed: true };
+    }
+  };
+}
+
+/** Lists the expansions and scores them. A model that answers at last takes the place of the variations. */
+function expand(job: Job): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    // When there is nothing to list, the seed's own row holds the reason.
+    const chosen = await dispatch(chooseExpansions(job)).catch(() => null);
+    if (!chosen || (chosen.modelFailed && job.current().expanded)) return;
+    const kept = job.current().rows.filter((row) => row.origin !== 'variation');
+    const listed = chosen.ideas.slice(0, getState().settings.phraseCount).map(unscoredRow);
+    const rows = uniqueBy([...kept, ...listed], (row) => phraseKey(row.phrase));
+    job.change({ rows, expanded: true, modelFailed: chosen.modelFailed });
+    await job.score(rows.slice(kept.length).map((row) => row.phrase));
+  };
+}
+
+function offerMoreIdeas(job: Job): void {
+  const { seed, locale, rows, expanded, moreIdeas } = job.current();
+  if (!expanded || job.scorer.videosSeen.size === 0) return;
+  const found = videoIdeas(
+    seed,
+    locale.language,
+    [...job.scorer.videosSeen.values()],
+    rows.map((row) => row.phrase),
+  );
+  job.change({ moreIdeas: uniqueBy([...moreIdeas, ...found], (idea) => idea.phrase) });
+}
+
+export const missingPhrases = (run: KeywordRun): string[] =>
+  run.rows.filter(needsScoring).map((row) => row.phrase);
+
+/** Does whatever the run still lacks, and pays only for that. */
+export function completeRun(entry: RunEntry, { retryModel = false } = {}): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const key = entryKey(entry);
+    if (isRunning(key)) return;
+    stopRuns((other) => other !== key);
+    const unfinished = unfinishedWork(key);
+    if (unfinished.length > 0)
+      return Promise.all(unfinished).then(() => dispatch(completeRun(entry, { retryModel })));
+    await dispatch(
+      runJob(entry, async (job) => {
+        const run = job.current();
+        const needsExpansions = !run.expanded || (retryModel && run.modelFailed);
+        await Promise.all([job.score(missingPhrases(run)), needsExpansions && dispatch(expand(job))]);
+        // Mining two hundred videos takes a moment, so the last scores are drawn first.
+        if (job.scorer.videosSeen.size > 0) await new Promise((resolve) => setTimeout(resolve, 30));
+        offerMoreIdeas(job);
+      }),
+    );
+  };
+}
+
+// One at a time, so that the second tap of a double tap finds the run that the first one made.
+const inTurn = pLimit(1);
+
+export interface StartedRun {
+  entry: RunEntry;
+  done: Promise<void>;
+}
+
+/** Stops any other run. The same seed within six hours carries on its own run and History entry. */
+export function startRun(seed: string): AppThunk<Promise<StartedRun>> {
+  return (dispatch, getState) =>
+    inTurn(async () => {
+      const scope = selectScope(getState());
+      const rows = [unscoredRow({ phrase: seed, origin: 'seed' })];
+      const entry =
+        (await dispatch(findRecentRun(seed))) ??
+        newEntry({
+          tool: 'keywords',
+          input: seed,
+          title: seed,
+          sample: scope.source === 'sample',
+          output: { ...scope, seed, rows, expanded: false, modelFailed: false, moreIdeas: [] },
+        });
+      dispatch(
+        seedRun({
+          ...scope,
+          seed,
+          entryKey: entryKey(entry),
+          ranAt: entry.createdAt,
+          recipe: dispatch(recipe()),
+        }),
+      );
+      return { entry, done: dispatch(completeRun(entry, { retryModel: true })) };
+    });
+}
+
+export function addIdea(entry: RunEntry, idea: Idea): AppThunk<Promise<void>> {
+  return runJob(entry, async (job) => {
+    const { rows } = job.current();
+    if (rows.some((row) => phraseKey(row.phrase) === phraseKey(idea.phrase))) return;
+    job.change({ rows: [...rows, unscoredRow(idea)] });
+    await job.score([idea.phrase]);
+  });
+}
+
+export function stopRun(entry: RunEntry): void {
+  stopRuns((key) => key === entryKey(entry));
+}

@@ -1,0 +1,42 @@
+import { FAILURES } from '@/domain/failure';
+import type { Idea, KeywordRow } from '@/domain/keywordRun';
+import type { ColorRole } from '@/theme/palettes';
+import { dotted } from '@/utils/format';
+
+import type { Scores } from './assessment';
+import { FAIR_FROM, GOOD_FROM } from './opportunity';
+import { type Band, bandOf } from './scoring';
+
+export const ESTIMATES_NOTE = 'Scores are this app’s estimates, not YouTube’s. The videos are from YouTube.';
+
+export const ORIGINS: Record<Idea['origin'], string> = {
+  seed: 'Your seed',
+  model: 'From your model',
+  videos: 'From top videos',
+  variation: 'Variation',
+  typed: 'Added by you',
+};
+
+export const BAND_COLORS: Record<Band, ColorRole> = { Low: 'bad', Med: 'accentText', High: 'good' };
+
+export function gradeOf(opportunity: number | null): { word: string; color: ColorRole } {
+  if (opportunity === null) return { word: 'Unknown', color: 'softInk' };
+  if (opportunity >= GOOD_FROM) return { word: 'Good', color: 'good' };
+  return opportunity >= FAIR_FROM ? { word: 'Fair', color: 'accentText' } : { word: 'Poor', color: 'bad' };
+}
+
+/** A row's sentence: its verdict, or why it has none. */
+export function sentenceFor({ problem }: KeywordRow, scores: Scores | null): string {
+  if (scores) return scores.verdict;
+  return problem ? FAILURES[problem].brief : 'The run ended before its turn';
+}
+
+export function figuresInWords(scores: Scores | null): string {
+  if (!scores) return 'not scored';
+  const { opportunity, volume, competition } = scores;
+  return dotted(
+    `opportunity ${opportunity ?? 'unknown'}`,
+    volume === null ? 'volume unknown' : `volume ${volume} (${bandOf(volume)})`,
+    `competition ${competition}`,
+  );
+}
