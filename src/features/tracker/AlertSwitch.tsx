@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+import { Platform, Switch } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { Type } from '@/components/Type';
+import { RANK_DEPTH, type TrackedItem } from '@/domain/tracking';
+import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
+import { alertsSet } from '@/store/slices/tracker';
+import { usePalette } from '@/theme/useTheme';
+import { counted } from '@/utils/format';
+
+export function AlertSwitch({ item }: { item: TrackedItem }): ReactElement {
+  const dispatch = useAppDispatch();
+  const colors = usePalette();
+  const { notifier } = useServices();
+  const threshold = useAppSelector((state) => state.settings.alertThreshold);
+  const [permission, setPermission] = useState<'asking' | 'denied' | null>(null);
+
+  async function change(wanted: boolean): Promise<void> {
+    setPermission(wanted ? 'asking' : null);
+    const alertsOn = wanted && (await notifier.requestPermission().catch(() => false));
+    dispatch(alertsSet({ id: item.id, alertsOn }));
+    setPermission(wanted && !alertsOn ? 'denied' : null);
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Column fill gap={2}>
+          <Type voice="control">Rank alerts</Type>
+          <Type voice="note">{`For a move of ${counted(threshold, 'position')} or more, or into or out of the top ${RANK_DEPTH}.`}</Type>
+        </Column>
+        <Switch
+          testID="tracker-alerts"
+          aria-label="Rank alerts"
+          value={item.alertsOn || permission === 'asking'}
+          onValueChange={change}
+          trackColor={{ true: colors.accent, false: colors.softInk }}
+          thumbColor={colors.well}
+          {...Platform.select({ web: { activeThumbColor: colors.accentEdge } })}
+        />
+      </Row>
+      {permission === 'denied' && (
+        <Notice
+          problem
+          message="Notifications are turned off for this app. Allow them in system settings, then try again."
+          actions={
+            notifier.openSettings && [{ label: 'Open system settings', onPress: notifier.openSettings }]
+          }
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
+
+import { failureKindOf } from '@/domain/failure';
+import { isDailyCheckDue, manualCheckWait, type TrackedItem } from '@/domain/tracking';
+import type { AppThunk } from '@/store/createApp';
+import { selectTrackedItems } from '@/store/selectors';
+import { rankChecked } from '@/store/slices/tracker';
+import { dotted } from '@/utils/format';
+
+import { alertText } from './rankChange';
+import { scanRank } from './rankScan';
+
+/** One change to the Tracker at a time, so that each sees what the last one recorded and nothing is paid for twice. */
+export const inTrackerTurn = pLimit(1);
+
+function check(id: string, manual: boolean): AppThunk<Promise<void>> {
+  return (dispatch, getState, { videoData, notifier }) =>
+    inTrackerTurn(async () => {
+      const find = (): TrackedItem | undefined =>
+        selectTrackedItems(getState()).find((item) => item.id === id);
+      const item = find();
+      if (!item || (manual ? manualCheckWait(item, Date.now()) : !isDailyCheckDue(item, Date.now()))) return;
+
+      const finding = await scanRank(videoData[item.source], item, manual);
+      // It may have been deleted, or its alerts switched, while the search was out.
+      const before = find();
+      if (!before) return;
+      dispatch(rankChecked({ id, check: { id: randomUUID(), ...finding }, manual }));
+
+      const alert = alertText(before, finding.rank, getState().settings.alertThreshold);
+      const title = dotted(item.source === 'sample' && 'Sample', item.keyword, item.videoTitle);
+      // Permission can be withdrawn at any time, and the check stands without its alert.
+      if (alert) await notifier.notify(title, alert).catch(() => undefined);
+    });
+}
+
+/** Bypasses the cache, at most once an hour. A failure rejects, and records nothing. */
+export function checkNow(id: string): AppThunk<Promise<void>> {
+  return check(id, true);
+}
+
+/** Checks every item that has gone a day without. It needs no screen, and resolves once the results are stored. */
+export function runDailyChecks(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { rows }) => {
+    for (const { id } of selectTrackedItems(getState())) {
+      const failure = await dispatch(check(id, false)).catch(failureKindOf);
+      // The rest would each wait out the same timeout.
+      if (failure === 'offline') break;
+    }
+    await rows.settled();
+  };
+}
