@@ -1,0 +1,60 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { Modal } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/Button';
+import { Bar } from '@/components/gauges';
+import { Column, Page, Pinned, Row } from '@/components/layout';
+import { Placard } from '@/components/Placard';
+import { Type } from '@/components/Type';
+import type { RewardOutcome } from '@/services/ads';
+import { usePalette } from '@/theme/useTheme';
+
+import { SEO_TIPS } from './tips';
+
+const LENGTH_SECONDS = 15;
+
+export function HouseReward({ onEnd }: { onEnd(outcome: RewardOutcome): void }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const colors = usePalette();
+  const [elapsed, setElapsed] = useState(0);
+  const complete = useEffectEvent(() => onEnd('completed'));
+  const close = (): void => onEnd('closedEarly');
+
+  useEffect(() => {
+    // A monotonic clock, which changing the time of day cannot hurry.
+    const start = performance.now();
+    const timer = setInterval(() => {
+      const seconds = (performance.now() - start) / 1000;
+      if (seconds >= LENGTH_SECONDS) complete();
+      else setElapsed(Math.floor(seconds));
+    }, 250);
+    return () => clearInterval(timer);
+  }, []);
+
+  const tip = Math.floor((elapsed / LENGTH_SECONDS) * SEO_TIPS.length);
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label="Reward video" onRequestClose={close}>
+      <Column
+        fill
+        testID="reward"
+        style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom, backgroundColor: colors.page }}
+      >
+        <Pinned>
+          <Row spread>
+            <Type voice="measure">{`House ad · reward in ${LENGTH_SECONDS - elapsed} s`}</Type>
+            <IconButton round testID="reward-close" icon="close" label="Close" onPress={close} />
+          </Row>
+          <Bar label="Watched" share={elapsed / LENGTH_SECONDS} />
+        </Pinned>
+        <Page>
+          <Placard
+            icon="bulb-outline"
+            title={`SEO tip ${tip + 1} of ${SEO_TIPS.length}`}
+            body={SEO_TIPS[tip]}
+          />
+        </Page>
+      </Column>
+    </Modal>
+  );
+}

@@ -1,0 +1,44 @@
+import { Failure } from '@/domain/failure';
+import type { EntryOf } from '@/domain/history';
+import type { ChannelRef } from '@/domain/links';
+import type { Channel } from '@/domain/video';
+import type { AppThunk } from '@/store/createApp';
+import type { Draft } from '@/store/newEntry';
+
+import { measure, overallScore } from './metrics';
+import { tipsFor } from './tips';
+
+const UPLOADS_AUDITED = 20;
+
+export function findChannel(ref: ChannelRef): AppThunk<Promise<Channel>> {
+  return async (_dispatch, getState, { videoData }) => {
+    const channel = await videoData[getState().session.source].channel(ref);
+    if (!channel) throw new Failure('channelNotFound');
+    return channel;
+  };
+}
+
+/** Three requests and no search. */
+export function auditChannel(ref: ChannelRef): AppThunk<Promise<Draft<EntryOf<'audit'>>>> {
+  return async (dispatch, getState, { videoData }) => {
+    const { source } = getState().session;
+    const channel = await dispatch(findChannel(ref));
+    const uploads = await videoData[source].uploads(channel, UPLOADS_AUDITED);
+    const metrics = measure(uploads);
+    const output = {
+      channelId: channel.id,
+      channelTitle: channel.title,
+      uploadCount: uploads.length,
+      score: overallScore(metrics),
+      metrics,
+      tips: tipsFor(metrics, uploads),
+    };
+    return {
+      tool: 'audit',
+      input: channel.handle ?? channel.id,
+      title: channel.title,
+      sample: source === 'sample',
+      output,
+    };
+  };
+}

@@ -1,0 +1,13 @@
+import type { Tool } from '@/components/tool';
+
+import { DescriptionResult } from './DescriptionResult';
+import { DescriptionScreen } from './DescriptionScreen';
+
+export const descriptionTool: Tool<'description'> = {
+  id: 'description',
+  name: 'Description',
+  blurb: 'Hook, chapters, links',
+  icon: 'document-text-outline',
+  Screen: DescriptionScreen,
+  Result: DescriptionResult,
+};

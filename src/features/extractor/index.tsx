@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { TagPicker } from '@/components/TagPicker';
+import { Thumbnail } from '@/components/Thumbnail';
+import type { ResultProps, Tool, ToolScreenProps } from '@/components/tool';
+import { ToolScreen } from '@/components/ToolScreen';
+import { Type } from '@/components/Type';
+import { type ToolField, useToolField } from '@/components/useToolField';
+import { useToolRun } from '@/components/useToolRun';
+import { videoLinkInput } from '@/domain/inputs';
+import { counted } from '@/utils/format';
+
+import { extractTags } from './extractTags';
+
+const PASTE_PAUSE_MS = 400;
+
+function ExtractResult({ entry }: ResultProps<'extract'>): ReactElement {
+  const { video, tags } = entry.output;
+  return (
+    <TagPicker entry={entry} summary={`${counted(tags.length, 'tag')}, in the video’s order`}>
+      <Card>
+        <Row gap={12}>
+          <Thumbnail videoId={video.id} url={video.thumbnailUrl} />
+          <Column fill gap={2}>
+            <Type voice="smallName">{video.title}</Type>
+            <Type voice="note">{video.channelTitle}</Type>
+          </Column>
+        </Row>
+      </Card>
+      {tags.length === 0 && <Notice message="This video has no public tags" />}
+    </TagPicker>
+  );
+}
+
+/** A pasted link loads by itself. A bare id waits for Enter, since any eleven letters look like one. */
+function useLoadOnPaste(field: ToolField): ToolField {
+  const load = useDebouncedCallback((text: string) => {
+    if (text.includes('/') && videoLinkInput.safeParse(text).success) field.submit(text);
+  }, PASTE_PAUSE_MS);
+  return {
+    ...field,
+    onChangeText(text) {
+      field.onChangeText(text);
+      load(text);
+    },
+    submit(text) {
+      load.cancel();
+      field.submit(text);
+    },
+  };
+}
+
+function ExtractScreen({ tool }: ToolScreenProps): ReactElement {
+  const run = useToolRun(extractTags);
+  const field = useLoadOnPaste(useToolField(videoLinkInput, run.start));
+  return (
+    <ToolScreen
+      tool={tool}
+      input={{
+        field,
+        icon: 'link-outline',
+        verbatim: true,
+        inputMode: 'url',
+        label: 'Video link or ID',
+        placeholder: 'Video link or ID',
+        runLabel: 'Show tags',
+      }}
+      run={run}
+      Result={ExtractResult}
+      intro="Paste a link, or share a video to this app from YouTube."
+      suggests="videos"
+      skeleton="chips"
+    />
+  );
+}
+
+export const extractorTool: Tool<'extract'> = {
+  id: 'extract',
+  name: 'Tag Extractor',
+  blurb: 'See any video’s tags',
+  icon: 'scan-outline',
+  Screen: ExtractScreen,
+  Result: ExtractResult,
+};

@@ -1,0 +1,142 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { Button, TextButton } from '@/components/Button';
+import { Chip, ChipGroup } from '@/components/Chip';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Field } from '@/components/Field';
+import { Page, Pinned } from '@/components/layout';
+import { Placard } from '@/components/Placard';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import type { ToolId } from '@/domain/history';
+import { TOOLS } from '@/features/tools/catalog';
+import { useMoves } from '@/navigation/hooks';
+import type { HistoryList } from '@/services/storage/historyStore';
+import { useServices } from '@/store/hooks';
+import { GUTTER } from '@/theme/measures';
+
+import { findEntries } from './findEntries';
+import { HistoryRow } from './HistoryRow';
+import { useHistoryActions, useHistoryList } from './useHistory';
+
+const FILTERS = [{ id: null, name: 'All' }, ...Object.values(TOOLS)];
+
+function NothingToShow({ list }: { list: HistoryList }): ReactElement {
+  const moves = useMoves();
+  const { history } = useServices();
+  if (list.status === 'loading') return <Skeleton shape="rows" />;
+  if (list.status === 'failed') {
+    return (
+      <Placard
+        problem
+        icon="alert-circle-outline"
+        title="History could not be read"
+        body="Nothing was deleted."
+      >
+        <Button label="Try again" onPress={() => void history.load()} />
+      </Placard>
+    );
+  }
+  if (list.items.length > 0)
+    return <Placard icon="search-outline" title="No matches" body="Try other words, or another tool." />;
+  return (
+    <Placard icon="time-outline" title="No history yet" body="Every result is saved here, and opens offline.">
+      <Button label="Open Tools" onPress={() => moves.toTab('Tools')} />
+    </Placard>
+  );
+}
+
+export function HistoryListScreen(): ReactElement {
+  const moves = useMoves();
+  const list = useHistoryList();
+  const actions = useHistoryActions();
+  const [tool, setTool] = useState<ToolId | null>(null);
+  const [typed, setTyped] = useState('');
+  const [query] = useDebounce(typed, 200);
+  const [isClearing, setClearing] = useState(false);
+  const shown = useMemo(() => findEntries(list.items, tool, query), [list, tool, query]);
+  const open = useCallback((entry: string) => moves.open('historyEntry', { entry }), [moves]);
+  const hasEntries = list.items.length > 0;
+
+  return (
+    <Screen
+      root
+      title="History"
+      action={
+        hasEntries && (
+          <TextButton testID="history-clear" label="Clear all" onPress={() => setClearing(true)} />
+        )
+      }
+    >
+      {hasEntries && (
+        <>
+          <Pinned style={styles.search}>
+            <Field
+              testID="history-search"
+              icon="search-outline"
+              label="Search History"
+              placeholder="Search History"
+              value={typed}
+              onChangeText={setTyped}
+            />
+          </Pinned>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.filters}
+            contentContainerStyle={styles.gutter}
+          >
+            <ChipGroup role="radiogroup" label="Tool">
+              {FILTERS.map(({ id, name }) => (
+                <Chip
+                  key={name}
+                  role="radio"
+                  label={name}
+                  checked={id === tool}
+                  onPress={() => setTool(id)}
+                />
+              ))}
+            </ChipGroup>
+          </ScrollView>
+        </>
+      )}
+      {shown.length > 0 ? (
+        <FlashList
+          // A new search starts from the top.
+          key={`${tool} ${query}`}
+          data={shown}
+          keyExtractor={(item) => item.key}
+          renderItem={({ item }) => (
+            <HistoryRow item={item} onOpen={open} onPin={actions.pin} onDelete={actions.remove} />
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.gutter}
+        />
+      ) : (
+        <Page>
+          <NothingToShow list={list} />
+        </Page>
+      )}
+      {isClearing && (
+        <ConfirmSheet
+          danger
+          title="Clear all History?"
+          message="Every entry goes, pinned ones too, along with recent seeds. Tracked videos and your shortlist stay. This cannot be undone."
+          confirm={{ label: 'Clear History', onPress: actions.clear }}
+          onClose={() => setClearing(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingBottom: 4 },
+  filters: { flexGrow: 0, flexShrink: 0, marginBottom: 6 },
+  gutter: { paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+
+import { IconButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/layout';
+import { AUTHOR_NOTES, ResultFrame } from '@/components/ResultFrame';
+import { Segmented } from '@/components/Segmented';
+import type { ResultProps, Tool, ToolScreenProps } from '@/components/tool';
+import { ToolScreen } from '@/components/ToolScreen';
+import { Type } from '@/components/Type';
+import { useTakeAway } from '@/components/useTakeAway';
+import { useToolField } from '@/components/useToolField';
+import { useToolRun } from '@/components/useToolRun';
+import { Tone } from '@/domain/history';
+import { topicInput } from '@/domain/inputs';
+import { dotted } from '@/utils/format';
+
+import { generateTitles } from './generateTitles';
+
+const TONES = Tone.options.map((tone) => ({ value: tone, label: tone }));
+
+function TitlesResult({ entry: { output } }: ResultProps<'titles'>): ReactElement {
+  const { copy } = useTakeAway();
+  return (
+    <ResultFrame
+      sample={false}
+      copyText={output.titles.map(({ text }) => text).join('\n')}
+      credit="Stars are a rule of thumb: one to start, and one each for a number, a power word, 40–70 characters, a bracket and the keyword in the first 40."
+    >
+      <Type voice="note">{`${output.tone} tone. ${AUTHOR_NOTES[output.author]}`}</Type>
+      {output.titles.map(({ text, stars, merits }) => (
+        <Card key={text} testID="title-row" style={{ paddingRight: 0 }}>
+          <Row gap={0}>
+            <Column fill gap={3}>
+              <Type selectable voice="name" testID="title-text">
+                {text}
+              </Type>
+              <Type role="img" aria-label={`${stars} of 5 stars`} color="accentText">
+                {'★'.repeat(stars).padEnd(5, '☆')}
+              </Type>
+              {merits.length > 0 && <Type voice="measure">{dotted(...merits)}</Type>}
+            </Column>
+            <IconButton icon="copy-outline" label={`Copy ${text}`} onPress={() => copy(text)} />
+          </Row>
+        </Card>
+      ))}
+    </ResultFrame>
+  );
+}
+
+function TitlesScreen({ tool }: ToolScreenProps): ReactElement {
+  const [tone, setTone] = useState<Tone>('Curious');
+  const run = useToolRun(generateTitles);
+  const field = useToolField(topicInput, (topic) => run.start({ topic, tone }));
+
+  function chooseTone(next: Tone): void {
+    setTone(next);
+    const topic = topicInput.safeParse(field.value).data;
+    if (topic && (run.entry || run.pending)) run.start({ topic, tone: next });
+  }
+
+  return (
+    <ToolScreen
+      tool={tool}
+      input={{ field, label: 'Topic', placeholder: 'Your video’s topic', runLabel: 'Generate titles' }}
+      controls={<Segmented label="Tone" options={TONES} value={tone} onChoose={chooseTone} />}
+      run={run}
+      Result={TitlesResult}
+      intro="Pick a tone and type a topic."
+      suggests="topics"
+      skeleton="rows"
+    />
+  );
+}
+
+export const titlesTool: Tool<'titles'> = {
+  id: 'titles',
+  name: 'Title Generator',
+  blurb: 'Ten rated titles',
+  icon: 'text-outline',
+  Screen: TitlesScreen,
+  Result: TitlesResult,
+};

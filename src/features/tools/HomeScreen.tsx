@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CardButton } from '@/components/Card';
+import { IconTile } from '@/components/Icon';
+import { Column, Page, Row } from '@/components/layout';
+import { ConsentLine, DISCLAIMER } from '@/components/legal';
+import { Screen } from '@/components/Screen';
+import { Type } from '@/components/Type';
+import { useMoves } from '@/navigation/hooks';
+import { useAppSelector } from '@/store/hooks';
+import { selectSlotsInWords } from '@/store/selectors';
+
+import { TOOLS } from './catalog';
+
+const ALL = Object.values(TOOLS);
+
+function Caption({ name, blurb }: { name: string; blurb: string }): ReactElement {
+  return (
+    <Column gap={0} style={styles.caption}>
+      <Type voice="name">{name}</Type>
+      <Type voice="note">{blurb}</Type>
+    </Column>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const moves = useMoves();
+  const slots = useAppSelector(selectSlotsInWords);
+  return (
+    <Screen root eyebrow="Video SEO Toolkit" title="Tools">
+      <Page>
+        {ALL.map((tool) => tool.HomeCard && <tool.HomeCard key={tool.id} tool={tool} />)}
+        <Row wrap style={styles.grid}>
+          {ALL.filter((tool) => !tool.HomeCard).map(({ id, name, blurb, icon }) => (
+            <CardButton
+              key={id}
+              testID={`open-${id}`}
+              aria-label={`${name}. ${blurb}`}
+              style={styles.tile}
+              onPress={() => moves.open(id)}
+            >
+              <IconTile name={icon} />
+              <Caption name={name} blurb={blurb} />
+            </CardButton>
+          ))}
+        </Row>
+        <CardButton
+          testID="open-tracker"
+          aria-label={`Rank Tracker. ${slots}`}
+          onPress={() => moves.toTab('Tracker')}
+        >
+          <Row gap={12}>
+            <IconTile name="trending-up-outline" />
+            <Caption name="Rank Tracker" blurb={slots} />
+          </Row>
+        </CardButton>
+        <Type voice="note" centered>
+          {DISCLAIMER}
+        </Type>
+        <ConsentLine />
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  tile: { flexGrow: 1, flexBasis: '45%', justifyContent: 'flex-start', gap: 8 },
+  caption: { flexShrink: 1 },
+});
