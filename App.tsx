@@ -1,0 +1,28 @@
+import { loadAsync } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { AppRoot } from '@/shell/AppRoot';
+import { startApp } from '@/shell/startApp';
+import type { App as StartedApp } from '@/store/createApp';
+import { FONT_ASSETS } from '@/theme/typography';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Draws nothing until the saved theme is known, so that the wrong one never flashes. */
+export function App(): ReactElement | null {
+  const [app, setApp] = useState<StartedApp>();
+
+  useEffect(() => {
+    // If a font will not load, the system's stands in.
+    void Promise.all([startApp(), loadAsync(FONT_ASSETS).catch(() => undefined)]).then(([started]) =>
+      setApp(started),
+    );
+  }, []);
+
+  useEffect(() => {
+    if (app) SplashScreen.hide();
+  }, [app]);
+
+  return app ? <AppRoot app={app} /> : null;
+}

@@ -1,0 +1,4 @@
+import { exportWeb } from './expo';
+
+exportWeb('dist');
+console.log('Wrote the site to dist/');

@@ -1,0 +1,63 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { Button } from '@/components/Button';
+import { Placard } from '@/components/Placard';
+import { ToastProvider } from '@/components/Toast';
+import type { App } from '@/store/createApp';
+import { ServicesContext } from '@/store/hooks';
+
+import { NavigationRoot } from './NavigationRoot';
+import { ThemedFrame } from './ThemedFrame';
+import { useUpkeep } from './useUpkeep';
+
+function Screens({ app }: { app: App }): ReactElement {
+  const { Overlay } = app.services.ads;
+  const [hasCrashed, setCrashed] = useState(false);
+  useUpkeep(app);
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setCrashed(true)}>
+      <NavigationRoot startAtHome={hasCrashed} />
+      <Overlay />
+    </ErrorBoundary>
+  );
+}
+
+function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <SafeAreaView>
+      <Placard
+        problem
+        icon="alert-circle-outline"
+        title="Something went wrong"
+        body="Your History, shortlist and Tracker are safe."
+      >
+        <Button label="Back to Tools" onPress={resetErrorBoundary} />
+      </Placard>
+    </SafeAreaView>
+  );
+}
+
+export function AppRoot({ app }: { app: App }): ReactElement {
+  return (
+    <Provider store={app.store}>
+      <ServicesContext value={app.services}>
+        <QueryClientProvider client={app.services.queries}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <ThemedFrame>
+                <ToastProvider>
+                  <Screens app={app} />
+                </ToastProvider>
+              </ThemedFrame>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
+      </ServicesContext>
+    </Provider>
+  );
+}

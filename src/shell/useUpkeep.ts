@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { backgroundWork } from '@/services/device/backgroundWork';
+import { runDailyChecks } from '@/features/tracker/checks';
+import type { App } from '@/store/createApp';
+import { useAppSelector } from '@/store/hooks';
+import { selectTrackedItems } from '@/store/selectors';
+
+/** Takes in whatever was stored while the app was away, then makes the checks that are due. */
+export async function catchUp({ store, services }: App): Promise<void> {
+  await services.reload();
+  await store.dispatch(runDailyChecks());
+}
+
+/** Catches up each time the app opens, and keeps the background task on for as long as anything is tracked. */
+export function useUpkeep(app: App): void {
+  const isTracking = useAppSelector((state) => selectTrackedItems(state).length > 0);
+
+  useEffect(() => {
+    void catchUp(app);
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && void catchUp(app),
+    );
+    return () => subscription.remove();
+  }, [app]);
+
+  useEffect(() => {
+    // Where the system refuses background work, catching up at each opening still makes the checks.
+    backgroundWork.setEnabled(isTracking).catch(() => undefined);
+  }, [isTracking]);
+}
