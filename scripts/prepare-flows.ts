@@ -1,4 +1,4 @@
-import { PLACEHOLDER_ORIGIN, SITE_FOLDER } from '../test/site';
+import { PLACEHOLDER_ORIGIN, SITE_FOLDER } from '@test/site';
 import { installChromiumIfMissing } from './chromium';
 import { exportWeb } from './expo';
 

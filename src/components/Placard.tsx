@@ -24,7 +24,7 @@ export function Placard({ icon, title, body, problem, children }: Props): ReactE
       <View style={styles.halo}>
         <Icon name={icon} size={28} color={problem ? 'bad' : 'accentText'} />
       </View>
-      <Type voice={title.length > 36 ? 'name' : 'title'} centered>
+      <Type voice={title.length > 36 ? 'heading' : 'title'} centered>
         {title}
       </Type>
       {!!body && (

@@ -90,7 +90,7 @@ export function Sheet({
                 <Type
                   role="heading"
                   aria-level={2}
-                  voice={title.length > 28 ? 'name' : 'title'}
+                  voice={leading ? 'heading' : 'title'}
                   maxFontSizeMultiplier={1.4}
                 >
                   {title}

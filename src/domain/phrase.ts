@@ -13,7 +13,7 @@ export function toTopic(text: string): string {
 /** The one form in which a phrase is searched, cached and compared. It holds none of YouTube's operators. */
 export function toPhrase(text: string): string {
   return lowerCase(toTopic(text.replace(/[|｜]/g, ' ')))
-    .replace(/(^| )[-–—−]+/g, '$1')
+    .replace(/(^| )[-–—−']+/g, '$1')
     .replace(/ +/g, ' ')
     .trim();
 }

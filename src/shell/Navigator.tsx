@@ -20,7 +20,7 @@ import { useReducedMotion } from '@/theme/useReducedMotion';
 import { usePalette } from '@/theme/useTheme';
 
 // On the web it is off by default, which would leave hidden tabs within reach of the keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();

@@ -18,7 +18,7 @@ export function useUpkeep(app: App): void {
   const isTracking = useAppSelector((state) => selectTrackedItems(state).length > 0);
 
   useEffect(() => {
-    void catchUp(app);
+    void catchUp(app).then(() => app.services.cacheRows.prune());
     const subscription = AppState.addEventListener(
       'change',
       (state) => state === 'active' && void catchUp(app),

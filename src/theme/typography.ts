@@ -12,6 +12,7 @@ const mono = 'JetBrainsMono_600SemiBold';
 export const VOICES = StyleSheet.create({
   display: { fontFamily: serif, fontSize: 30, lineHeight: 38, letterSpacing: -0.6 },
   title: { fontFamily: serif, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
+  heading: { fontFamily: serif, fontSize: 19, lineHeight: 24, letterSpacing: -0.2 },
   name: { fontFamily: serif, fontSize: 16.5, lineHeight: 22 },
   smallName: { fontFamily: serif, fontSize: 14.5, lineHeight: 19 },
   body: { fontSize: 15, lineHeight: 21 },

@@ -67,9 +67,7 @@ function TopVideo({ video, evidence, channelSize, sample }: Props & { video: Ran
 function viewsInWords({ top }: Evidence): string {
   const average = meanViews(top);
   if (top.length === 0) return 'No videos were found';
-  return average === null
-    ? 'View counts are hidden'
-    : `Top ${top.length} average ${compactNumber(average)} views`;
+  return average === null ? 'View counts are hidden' : `${compactNumber(average)} average views`;
 }
 
 /** The figures in words, and the videos that they come from. */

@@ -8,6 +8,7 @@ import { ResultFrame } from '@/components/ResultFrame';
 import { Segmented } from '@/components/Segmented';
 import { Skeleton } from '@/components/Skeleton';
 import type { ResultProps } from '@/components/tool';
+import { Type } from '@/components/Type';
 import { entryKey } from '@/domain/history';
 import { type KeywordRow, needsScoring } from '@/domain/keywordRun';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -21,6 +22,7 @@ import { PhraseSheet } from './PhraseSheet';
 import { completeRun, stopRun } from './runActions';
 import { ModelFailedNotice, RunProgress, UnfinishedNotice } from './RunStatus';
 import { afterTap, DEFAULT_SORT, isAscending, type Sort, SORT_KEYS, sortRows } from './sorting';
+import { SteadyHeight } from './SteadyHeight';
 import { useShortlistLoaded } from './useShortlistLoaded';
 import { useSteadyOrder, useTouchHold } from './useSteadyOrder';
 import { ESTIMATES_NOTE, figuresInWords } from './wording';
@@ -62,7 +64,7 @@ export function KeywordResult({
   const [sort, setSort] = useState(DEFAULT_SORT);
   const [openPhrase, setOpenPhrase] = useState<string | null>(null);
   const [showingIdeas, setShowingIdeas] = useState(false);
-  const [isHeld, holdProps] = useTouchHold();
+  const [isHeld, holdProps] = useTouchHold(isRunning);
 
   const sorted = useMemo(
     () => sortRows(rows.slice(1), sort, (row) => scoresOf(row, channelSize)).map(({ phrase }) => phrase),
@@ -107,7 +109,7 @@ export function KeywordResult({
           `Keywords for “${seed}” (${locale.region}), as estimated by Video SEO Toolkit`,
           ...lines,
         ].join('\n')}
-        credit={ESTIMATES_NOTE}
+
         scrollProps={holdProps}
         extraButton={
           isRunning && (scoring.length > 0 || !expanded || modelFailed) ? (
@@ -134,16 +136,18 @@ export function KeywordResult({
       >
         {notices.isUnfinished && <UnfinishedNotice run={run} />}
         {notices.modelFailed && <ModelFailedNotice run={run} />}
+        {!entry.sample && <Type voice="note">{ESTIMATES_NOTE}</Type>}
         {listed.map((row) => (
-          <PhraseRow
-            key={row.phrase}
-            testID={row === seedRow ? 'keyword-seed' : 'keyword-row'}
-            row={row}
-            source={source}
-            locale={locale}
-            isScoring={scoring.includes(row.phrase)}
-            onOpen={setOpenPhrase}
-          />
+          <SteadyHeight key={row.phrase} locked={isHeld}>
+            <PhraseRow
+              testID={row === seedRow ? 'keyword-seed' : 'keyword-row'}
+              row={row}
+              source={source}
+              locale={locale}
+              isScoring={scoring.includes(row.phrase)}
+              onOpen={setOpenPhrase}
+            />
+          </SteadyHeight>
         ))}
         {isRunning && !expanded && <Skeleton shape="rows" />}
       </ResultFrame>

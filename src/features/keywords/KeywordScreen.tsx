@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { IconButton } from '@/components/Button';
 import { Page, Pinned } from '@/components/layout';
+import { Placard } from '@/components/Placard';
 import { SampleSuggestions } from '@/components/SampleSuggestions';
 import { Screen } from '@/components/Screen';
 import type { ToolScreenProps } from '@/components/tool';
@@ -37,6 +38,7 @@ export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
     navigation.setParams({ q: seed, entry: entryKey(started.entry) });
   });
   const isNewSeed = seedInput.safeParse(field.value).data !== entry?.output.seed;
+  const isFirstVisit = useAppSelector((state) => state.recentSeeds.length === 0);
   const samples = <SampleSuggestions of="topics" onPick={field.submit} />;
 
   return (
@@ -68,6 +70,13 @@ export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
         </KeywordResult>
       ) : (
         <Page gap={18}>
+          {isFirstVisit && (
+            <Placard
+              icon={tool.icon}
+              title="Start with an idea"
+              body="Get phrases that people search for, scored by their demand and by the room that they leave for your channel."
+            />
+          )}
           {samples}
           <RecentSeeds onPick={field.submit} />
           <Shortlist />

@@ -38,7 +38,7 @@ function Figures({ volume, competition }: Scores): ReactElement {
           {volume}
         </Type>
       )}
-      {' · Comp\u00A0'}
+      {' · Competition\u00A0'}
       <Type voice="measure" testID="keyword-competition">
         {competition}
       </Type>

@@ -42,7 +42,11 @@ export class Scorer {
   private readonly batches: Promise<void>[] = [];
   private lull?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly options: Options) {}
+  private readonly stopped: Promise<unknown>;
+
+  constructor(private readonly options: Options) {
+    this.stopped = new Promise((resolve) => options.signal.addEventListener('abort', resolve));
+  }
 
   /** Resolves once every one of these phrases has had its outcome reported. */
   async score(phrases: readonly string[]): Promise<void> {
@@ -64,7 +68,8 @@ export class Scorer {
       this.searches.get(phrase) ??
       new Promise<SearchPage>((resolve, reject) => {
         let isPaidFor = false;
-        signal.addEventListener('abort', () => isPaidFor || reject(new Failure('stopped')));
+        // A phrase still in the queue answers Stop at once, not when its turn comes.
+        void this.stopped.then(() => isPaidFor || reject(new Failure('stopped')));
         const guard = async (spend: () => Promise<SearchPage>): Promise<SearchPage> => {
           const refusal = signal.aborted ? 'stopped' : this.haltedBy;
           if (refusal) throw new Failure(refusal);

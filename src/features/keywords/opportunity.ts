@@ -4,12 +4,15 @@ import { DAY_MS } from '@/utils/time';
 
 import { knownViews, TOP_PLACES } from './scoring';
 
+/** Median views. Between them, each tenfold rise adds the same. */
+export const NO_DEMAND = 100;
+export const FULL_DEMAND = 3_000_000;
 const SMALL_CHANNEL = 100_000;
 const REACH_MULTIPLE = 10;
 const TWO_YEARS_MS = 730.5 * DAY_MS;
 
-/** How far each weakness opens up a place. One place counts for 1 at most. */
-export const OPENINGS = { withinReach: 0.7, old: 0.3, untitled: 0.3 };
+/** How far each weakness opens up a place. All three make it fully open. */
+export const OPENINGS = { withinReach: 0.6, old: 0.2, untitled: 0.2 };
 export type Opening = keyof typeof OPENINGS;
 
 /** Below this share of the phrase's words, the results are about something else. */
@@ -47,12 +50,12 @@ export function opportunityOf({ top, measuredAt }: Evidence, channelSize: number
   // The third of five places is their median, with a hidden count or an empty place taken as the lowest.
   const median = knownViews(top)[2];
   const medianViews = median ?? 0;
-  const demand = clamp((Math.log10(medianViews + 1) - 2) / 4, 0, 1);
+  const demand = clamp(Math.log10(medianViews / NO_DEMAND) / Math.log10(FULL_DEMAND / NO_DEMAND), 0, 1);
 
   const openness = top.map((video) =>
     sum(openingsOf(video, measuredAt, channelSize).map((kind) => OPENINGS[kind])),
   );
-  const room = sum(openness.map((open) => Math.min(1, open))) / TOP_PLACES;
+  const room = sum(openness) / TOP_PLACES;
 
   const relevance = top.length > 0 ? mean(top.map((video) => video.relevance)) : 0;
   const fit = clamp((relevance - 0.5) / 0.4, 0, 1);

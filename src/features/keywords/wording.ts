@@ -7,7 +7,7 @@ import type { Scores } from './assessment';
 import { FAIR_FROM, GOOD_FROM } from './opportunity';
 import { type Band, bandOf } from './scoring';
 
-export const ESTIMATES_NOTE = 'Scores are this app’s estimates, not YouTube’s. The videos are from YouTube.';
+export const ESTIMATES_NOTE = 'Scores are this app’s estimates. Videos are from YouTube.';
 
 export const ORIGINS: Record<Idea['origin'], string> = {
   seed: 'Your seed',

@@ -18,6 +18,8 @@ export function AlertSwitch({ item }: { item: TrackedItem }): ReactElement {
   const threshold = useAppSelector((state) => state.settings.alertThreshold);
   const [permission, setPermission] = useState<'asking' | 'denied' | null>(null);
 
+  const isOn = item.alertsOn || permission === 'asking';
+
   async function change(wanted: boolean): Promise<void> {
     setPermission(wanted ? 'asking' : null);
     const alertsOn = wanted && (await notifier.requestPermission().catch(() => false));
@@ -35,10 +37,10 @@ export function AlertSwitch({ item }: { item: TrackedItem }): ReactElement {
         <Switch
           testID="tracker-alerts"
           aria-label="Rank alerts"
-          value={item.alertsOn || permission === 'asking'}
+          value={isOn}
           onValueChange={change}
-          trackColor={{ true: colors.accent, false: colors.softInk }}
-          thumbColor={colors.well}
+          trackColor={{ true: colors.accent, false: colors.line }}
+          thumbColor={isOn ? colors.accentEdge : colors.softInk}
           {...Platform.select({ web: { activeThumbColor: colors.accentEdge } })}
         />
       </Row>

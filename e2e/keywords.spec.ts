@@ -1,0 +1,179 @@
+import { expect, expectHistory, expectScored, numbersIn, test, withModel } from './fixtures';
+
+const ascending = (numbers) => [...numbers].sort((a, b) => a - b);
+
+test('from a seed to tags to a tracked rank, for one search a phrase', async ({ app, api, page }) => {
+  await app.open('/', withModel(api));
+  await app.id('home-seed').fill(' Home  Workout ');
+  await expect(app.id('run-cost')).toContainText('up to 31 searches. 100 left today');
+  await app.id('home-seed').press('Enter');
+  await expectScored(app);
+  await expect(app.id('keyword-seed').getByTestId('keyword-volume')).toBeVisible();
+
+  await app.tap('sort-volume');
+  const phrases = await app.column('phrase').allTextContents();
+  const chosen = app.id('keyword-row').nth(20);
+  await chosen.click();
+  const place = await chosen.boundingBox();
+  await expect(app.id('top-video')).toHaveCount(5);
+  await app.tap('send-to-tags');
+  await expect(app.id('tool-input')).toHaveValue(phrases[20]);
+  await expect(app.id('tag-chip').first()).toBeVisible();
+
+  await app.tap('back');
+  await chosen.click();
+  await app.tap('send-to-tracker');
+  await expect(app.id('tracker-keyword')).toHaveValue(phrases[20]);
+  await app.id('tracker-link').fill(`youtu.be/${api.catalogue.search(phrases[20])[2].id}`);
+  await app.tap('tracker-save');
+  await expect(app.id('tracker-rank')).toHaveText('#3');
+
+  await page.goBack();
+  await expect(app.column('phrase')).toHaveText(phrases);
+  expect(await chosen.boundingBox()).toEqual(place);
+  expect(api.count('search')).toBe(31);
+  await expectHistory(app, 2);
+});
+
+test('a newcomer finishes the whole flow on labelled samples, by taps alone', async ({ app, api }) => {
+  await app.open('/keywords', { key: null });
+  await app.tap('suggestion');
+  await expectScored(app);
+  await expect(app.text(/^Sample data/)).toBeVisible();
+  await app.tap('share');
+  await expect.poll(() => app.clipboard()).toContain('Sample data');
+  await app.tap('keyword-row', 'send-to-tracker', 'suggestion', 'tracker-save');
+  await expect(app.id('tracker-rank')).toHaveText('#2');
+  await app.tap('tab-history');
+  await expect(app.id('history-row')).toContainText('Sample');
+
+  await app.tap('tab-tools', 'back');
+  await app.enter('quantum knitting');
+  await expect(app.text(/not in the sample library/)).toBeVisible();
+  expect(api.log).toEqual([]);
+
+  await app.button('Add a key').click();
+  await app.id('data-key').fill('any-key');
+  await app.tap('test-data-key', 'tab-tracker');
+  await expect(app.text('0 of 3 slots used')).toBeVisible();
+  await expect(app.id('tracker-item')).toContainText('Sample');
+});
+
+test('rows sort, reverse and copy', async ({ app }) => {
+  await app.open('/keywords');
+  await app.enter('sourdough bread');
+  await expectScored(app);
+  for (const [sort, column, isAscending] of [
+    [null, 'opportunity', false],
+    ['sort-volume', 'volume', false],
+    ['sort-volume', 'volume', true],
+    ['sort-competition', 'competition', true],
+    ['sort-competition', 'competition', false],
+  ]) {
+    if (sort) await app.tap(sort);
+    const figures = await numbersIn(app.column(column));
+    expect(figures).toEqual(isAscending ? ascending(figures) : ascending(figures).reverse());
+  }
+  await app.tap('copy');
+  expect((await app.clipboard()).split('\n')).toEqual(await app.column('phrase').allTextContents());
+});
+
+test('a link fills a tool but spends nothing', async ({ app, api }) => {
+  for (const path of ['/keywords', '/tags']) {
+    await app.open(`${path}?q=home%20workout&ticket=guess`);
+    await expect(app.id('tool-input')).toHaveValue('home workout');
+    await app.tap('back');
+    await expect(app.id('home-seed')).toBeVisible();
+  }
+  expect(api.log).toEqual([]);
+});
+
+test('a failed model gives scored variations and a retry', async ({ app, api }) => {
+  api.intervene = ({ method }) => (method === 'model' ? [503, {}] : undefined);
+  await app.open('/keywords', withModel(api));
+  await app.enter('home workout');
+  await expectScored(app);
+  await expect(app.text(/only variations of your seed/)).toBeVisible();
+  const empty = app.id('keyword-row').filter({ hasText: 'home workout myths' });
+  await expect(empty).toContainText('No videos were found');
+  await expect(empty.getByTestId('keyword-volume')).toHaveText('0');
+
+  api.intervene = () => undefined;
+  await app.tap('retry-model');
+  await expect(app.text('From your model')).toHaveCount(30);
+});
+
+test('options are remembered, and a new size re-ranks with no request', async ({ app, api, page }) => {
+  await app.open('/keywords');
+  await app.tap('options');
+  await page.getByRole('radio', { name: '10' }).click();
+  await app.tap('option-region');
+  await page.getByLabel('Find a region').fill('JAP');
+  await page.getByRole('radio', { name: 'Japan' }).click();
+  await app.button('Done').click();
+  await page.reload();
+  await app.enter('home workout');
+  await expectScored(app, 10);
+  expect(api.log[0].params.regionCode).toBe('JP');
+
+  const [before, requests] = [await numbersIn(app.column('opportunity')), api.log.length];
+  await app.tap('options');
+  await app.id('channel-size').fill('1.5M');
+  await page.keyboard.press('Escape');
+  expect(Math.min(...(await numbersIn(app.column('opportunity'))))).toBeGreaterThan(Math.min(...before));
+  expect(api.log).toHaveLength(requests);
+});
+
+test('Explore shows its cost, and Back returns to the old list', async ({ app }) => {
+  await app.open('/keywords', { settings: { phraseCount: 10 } });
+  await app.enter('home workout');
+  await expectScored(app, 10);
+  const phrases = await app.column('phrase').allTextContents();
+  await app.tap('keyword-row');
+  await expect(app.id('explore')).toContainText('up to 10 searches');
+  await app.tap('explore');
+  await expect(app.id('keyword-seed')).toContainText(phrases[0]);
+  await app.tap('back');
+  await expect(app.column('phrase')).toHaveText(phrases);
+});
+
+test('more ideas are scored when chosen, and a star outlives a restart', async ({ app, api }) => {
+  await app.open('/keywords', { settings: { phraseCount: 10 } });
+  await app.enter('home workout');
+  await expectScored(app, 10);
+  await app.tap('more-ideas');
+  await app.id('idea').first().dblclick();
+  await app.enter('Chair Exercise', 'own-phrase');
+  await app.tap('sheet-close');
+  await expectScored(app, 12);
+  const own = app.id('keyword-row').filter({ hasText: 'Added by you' });
+  await own.getByTestId('star').click();
+
+  await app.open('/keywords');
+  await expect(app.id('recent-seed')).toHaveText(['home workout']);
+  await expect(app.id('shortlist-row').getByTestId('keyword-phrase')).toHaveText(['chair exercise']);
+  await app.tap('shortlist-row', 'send-to-tags');
+  await expect(app.id('tag-chip').first()).toBeVisible();
+  expect(api.count('search')).toBe(13);
+});
+
+test('rows do not move under a finger', async ({ app, api, page }) => {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  api.intervene = ({ method }) => (method === 'search' ? held : undefined);
+  await page.setViewportSize({ width: 320, height: 844 });
+  await app.open('/keywords', withModel(api));
+  await app.enter('home workout');
+  const third = app.id('keyword-row').filter({ hasText: api.phrases[2] });
+  await third.hover();
+  const place = (await third.boundingBox()).y;
+  await page.mouse.down();
+  release();
+  await expectScored(app);
+  await expect(app.column('phrase')).toHaveText(api.phrases);
+  expect((await third.boundingBox()).y).toBe(place);
+
+  await page.mouse.up();
+  await expect(page.getByRole('dialog', { name: api.phrases[2] })).toBeVisible();
+  await expect(app.column('phrase')).not.toHaveText(api.phrases);
+});

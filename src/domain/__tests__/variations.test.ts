@@ -1,0 +1,38 @@
+import { variationsOf } from '../variations';
+
+test('a thing is never asked "how to"', () => {
+  const variations = variationsOf('iphone 17', 'en');
+  expect(variations).toEqual(expect.arrayContaining(['iphone 17 for beginners', 'iphone 17 review']));
+  expect(variations).not.toContain('how to iphone 17');
+  expect(variations).toHaveLength(30);
+});
+
+test('a task is varied as a task', () => {
+  expect(variationsOf('bake sourdough', 'en')).toContain('how to bake sourdough');
+  const variations = variationsOf('how to bake sourdough', 'en');
+  expect(variations).toContain('best way to bake sourdough');
+  expect(
+    variations.filter((phrase) => /how to .*how to|best how|^how to bake sourdough$/.test(phrase)),
+  ).toEqual([]);
+});
+
+test('a word that the seed has is not added again', () => {
+  expect(
+    variationsOf('best yoga tips for kids', 'en').filter((phrase) =>
+      /best best|tips.*tips| for .* for /.test(phrase),
+    ),
+  ).toEqual([]);
+});
+
+test.each(['料理', 'ラーメン', '요리', 'йога дома', 'تمارين', 'ทำอาหาร', 'μαγειρική'])(
+  'English is not glued to %s',
+  (seed) => {
+    expect(variationsOf(seed, 'en').join(' ')).not.toMatch(/[a-z]/);
+  },
+);
+
+test('the chosen language settles what the script cannot', () => {
+  expect(variationsOf('料理', 'ja')).toContain('料理 初心者');
+  expect(variationsOf('料理', 'zh-Hans')).toContain('料理 教程');
+  expect(variationsOf('yoga', 'es')).toContain('yoga para principiantes');
+});

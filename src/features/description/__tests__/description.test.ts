@@ -1,0 +1,94 @@
+import { testApi, testApp } from '@test/testApp';
+import fc from 'fast-check';
+
+import { formatTimestamp, parseTimestamp, readChapters } from '../chapters';
+import { DescriptionForm } from '../form';
+import { generateDescription } from '../generateDescription';
+import { writeDescription } from '../writeDescription';
+
+const rowsAt = (...times) => times.map((time) => ({ time, label: time && 'Part' }));
+const brief = (changes) =>
+  DescriptionForm.parse({ topic: 'home workout', keywords: '', chapters: [], socials: '', ...changes });
+
+describe('timestamps', () => {
+  test.each([
+    '1:05',
+    '01:05',
+    ' 1 : 05 ',
+    '0:01:05',
+    '1.05',
+    '1;05',
+    '1:5',
+    '１：０５',
+    '(1:05)',
+    '1m5s',
+    '1 min 5 sec',
+    '1’05”',
+    '65',
+    '65s',
+  ])('%j is 65 seconds', (typed) => expect(parseTimestamp(typed)).toBe(65));
+
+  test.each(['', 'soon', '1:75', '1.5', '-0:10', '1:61:00', '1h 30', '99:00:00'])(
+    '%j is refused',
+    (typed) => {
+      expect(parseTimestamp(typed)).toBeNull();
+    },
+  );
+
+  test('what is written reads back the same', () => {
+    fc.assert(
+      fc.property(
+        fc.nat(12 * 3600),
+        (seconds) => void expect(parseTimestamp(formatTimestamp(seconds))).toBe(seconds),
+      ),
+    );
+  });
+
+  test('any text gives whole seconds or nothing', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: fc.constantFrom(...'0159:. hms') }), (typed) => {
+        expect(String(parseTimestamp(typed))).toMatch(/^(\d+|null)$/);
+      }),
+    );
+  });
+});
+
+test.each([
+  [['0:00', '', '10', '75:00'], []],
+  [['0:05', '1:00', '2:00'], [[0, /first is at 0:00/]]],
+  [['0:00', '1:00'], [[1, /at least 3/]]],
+  [['0:00', '2:00', '1:00'], [[2, /after 2:00/]]],
+  [['0:00', '0:09', '1:00'], [[1, /10 seconds/]]],
+])('chapters at %j are flagged where YouTube would ignore them', (times, expected) => {
+  const faults = readChapters(rowsAt(...times)).faults.map(({ row, message }) => [row, message]);
+  expect(faults).toEqual(expected.map(([row, pattern]) => [row, expect.stringMatching(pattern)]));
+});
+
+test.each(['iphone 17', 'how to bake sourdough', `how to ${'knead '.repeat(15)}it`, 'x'.repeat(100), '17'])(
+  'the hook for %j fits 150 characters, with three hashtags',
+  (topic) => {
+    const { hook, hashtags } = writeDescription(brief({ topic }), []).sections;
+    expect(hook.length).toBeLessThanOrEqual(150);
+    expect(new Set(hashtags).size).toBe(3);
+  },
+);
+
+test('chapters and social links reach the description, without angle brackets, but never the model', async () => {
+  const api = await testApi();
+  api.phrases = ['A hook.', 'A <b> body.'];
+  const typed = brief({
+    keywords: 'abs, ABS\ncore',
+    chapters: rowsAt('0', '1m', '1:00:00'),
+    socials: ' <https://example.com/me> \r\n',
+  });
+  const { output } = await (await testApp({ api, withModel: true })).dispatch(generateDescription(typed));
+  expect(output).toEqual({
+    author: 'model',
+    hook: 'A hook.',
+    body: 'A ‹b› body.',
+    timestamps: ['0:00 Part', '1:00 Part', '1:00:00 Part'],
+    hashtags: ['#homeworkout', '#abs', '#core'],
+    socials: ['https://example.com/me'],
+  });
+  expect(api.log[0].body).not.toMatch(/Part|example\.com/);
+});

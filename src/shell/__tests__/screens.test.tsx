@@ -1,0 +1,84 @@
+import { renderPhoneApp } from '@test/renderPhoneApp';
+import rows from '@test/storage/format-1.json';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import { Modal, Share } from 'react-native';
+
+import { createHouseAds } from '@/features/ads/houseAds';
+
+const press = async (testID) => fireEvent.press((await screen.findAllByTestId(testID))[0]);
+const heading = (name) => screen.findByRole('heading', { name });
+
+test.each([
+  ['', 'Tools'],
+  ['keywords', 'Keyword Tool'],
+  ['tags', 'Tag Generator'],
+  ['extract', 'Tag Extractor'],
+  ['hashtags', 'Hashtags'],
+  ['titles', 'Title Generator'],
+  ['description', 'Description'],
+  ['audit', 'Channel Audit'],
+  ['tracker', 'Tracker'],
+  ['tracker/add', 'Track a video'],
+  [`tracker/item?id=${JSON.parse(rows['tracker/sample/0']).data.id}`, 'Tracked video'],
+  ['history', 'History'],
+  ['settings', 'Settings'],
+])('videoseo://%s opens %s', async (path, title) => {
+  await renderPhoneApp({ path, rows });
+  expect(await heading(title)).toBeOnTheScreen();
+});
+
+const entries = Object.entries(rows)
+  .filter(([key]) => key.startsWith('history/'))
+  .map(([key, text]) => [JSON.parse(text).data.tool, key.replace('history/', '')]);
+
+test.each(entries)('a saved %s result opens in its own view', async (_tool, key) => {
+  await renderPhoneApp({ path: `history/entry?entry=${key}`, rows });
+  expect(await screen.findByTestId('copy')).toBeEnabled();
+});
+
+test('a keyword run shares as sample data, and Back closes its sheet before its screen', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await renderPhoneApp({ path: 'keywords' });
+  await press('suggestion');
+  await waitFor(() => expect(screen.getAllByTestId('keyword-volume')).toHaveLength(31), { timeout: 10_000 });
+  await press('share');
+  expect(share.mock.calls[0][0].message).toMatch(/home workout[^]*Sample data/);
+
+  fireEvent.press(screen.getAllByTestId('keyword-phrase')[1]);
+  expect(await screen.findByTestId('send-to-tags')).toBeOnTheScreen();
+  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  expect(screen.queryByTestId('send-to-tags')).toBeNull();
+  expect(await heading('Keyword Tool')).toBeOnTheScreen();
+});
+
+test('a key goes to secure storage and turns live data on', async () => {
+  await renderPhoneApp({ path: 'settings' });
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValueOnce('my-key');
+  fireEvent.changeText(screen.getByTestId('data-key'), ' “my-key”\n');
+  await press('save-data-key');
+  expect(await screen.findByText('Live data, with your key.')).toBeOnTheScreen();
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('dataKey', 'my-key', expect.anything());
+});
+
+test('with no ad available, the offer says so', async () => {
+  const quota = JSON.stringify({
+    format: 1,
+    data: { auditCreditsToday: 0, auditDate: new Date().toLocaleDateString('en-CA'), bonusSlots: 0 },
+  });
+  await renderPhoneApp({ path: 'audit', rows: { quota }, ads: createHouseAds('unavailable') });
+  await press('reward-offer');
+  expect(await screen.findByText('No video available, try later')).toBeOnTheScreen();
+});
+
+test('a crash offers a way back to Tools', async () => {
+  const log = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const Banner = () => {
+    throw new Error('A broken banner');
+  };
+  await renderPhoneApp({ path: 'titles', ads: { ...createHouseAds(), Banner } });
+  await press('suggestion');
+  fireEvent.press(await screen.findByText('Back to Tools'));
+  expect(await heading('Tools')).toBeOnTheScreen();
+  log.mockRestore();
+});
