@@ -1,6 +1,7 @@
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { AppRoot } from '@/shell/AppRoot';
 import { startApp } from '@/shell/startApp';
@@ -14,10 +15,9 @@ export function App(): ReactElement | null {
   const [app, setApp] = useState<StartedApp>();
 
   useEffect(() => {
-    // If a font will not load, the system's stands in.
-    void Promise.all([startApp(), loadAsync(FONT_ASSETS).catch(() => undefined)]).then(([started]) =>
-      setApp(started),
-    );
+    // If a font will not load, the system's stands in. A browser swaps fonts in as they arrive; a phone must wait.
+    const fonts = loadAsync(FONT_ASSETS).catch(() => undefined);
+    void Promise.all([startApp(), Platform.OS !== 'web' && fonts]).then(([started]) => setApp(started));
   }, []);
 
   useEffect(() => {

@@ -57,7 +57,7 @@ for (const [theme, width] of [
       for (const [path, ...taps] of SCREENS) {
         await app.open(path);
         await expect(page.getByRole('heading').first()).toBeVisible();
-        await expect(page.getByLabel('Loading')).toBeHidden();
+        await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
         await app.tap(...taps);
         expect.soft(await faultsOn(page), [path, ...taps].join(' ')).toEqual([]);
       }

@@ -143,7 +143,7 @@ test('Settings tests a key and a model, and names what is wrong', async ({ app, 
 
   await app.id('alert-threshold').fill('7');
   await app.id('search-allowance').focus();
-  await app.id('alert-threshold').pressSequentially('0');
+  await app.id('alert-threshold').fill('70');
   await expect(app.text('Enter a whole number from 1 to 50')).toBeVisible();
   await page.reload();
   await expect(app.id('alert-threshold')).toHaveValue('7');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { GAP, RADIUS } from '@/theme/measures';
+import { GAP, RADIUS, UNPOSITIONED } from '@/theme/measures';
 import { themedStyles } from '@/theme/useTheme';
 
 import { Touchable, type TouchableProps } from './Touchable';
@@ -36,7 +36,13 @@ export function CardRow({ actions, featured, testID, ...rest }: RowProps): React
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { borderRadius: RADIUS.card, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  card: {
+    ...UNPOSITIONED,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
   padded: { paddingVertical: 12, paddingHorizontal: 13, gap: GAP },
   featured: { borderColor: colors.accent },
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -27,7 +27,8 @@ interface Props {
   sample: boolean;
   /** Ready to paste. */
   copyText: string;
-  shareText?: string;
+  /** For a result that says more when shared than when pasted. */
+  shareText?(): string;
   /** Why the result cannot be copied as it stands. */
   refusal?: string;
   /** Says whose data this is. Shown under live results. */
@@ -39,16 +40,7 @@ interface Props {
 
 /** Any tool's result, live or from History, with Copy and Share always in reach. */
 export function ResultFrame(props: Props): ReactElement {
-  const {
-    sample,
-    copyText,
-    shareText = copyText,
-    refusal,
-    credit,
-    extraButton,
-    scrollProps,
-    children,
-  } = props;
+  const { sample, copyText, shareText, refusal, credit, extraButton, scrollProps, children } = props;
   const { Banner } = useServices().ads;
   const { copy, share } = useTakeAway(sample);
   const disabled = !!refusal || copyText === '';
@@ -84,7 +76,7 @@ export function ResultFrame(props: Props): ReactElement {
             icon="share-outline"
             label="Share"
             disabled={disabled}
-            onPress={() => share(shareText)}
+            onPress={() => share(shareText?.() ?? copyText)}
           />
         </Row>
       </Pinned>

@@ -24,13 +24,15 @@ const DRAG_TO_CLOSE = 90;
 /** The second tap of a double tap lands on the backdrop, and must not close what the first one opened. */
 const BACKDROP_DELAY_MS = 350;
 
-export interface SheetProps {
+interface Props {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Stays in reach while the rest scrolls. */
   footer?: ReactNode;
+  /** About how tall a heavy body is. With it, the sheet opens at once and the body follows as it rises. */
+  bodyHeight?: number;
   onClose(): void;
   children?: ReactNode;
 }
@@ -42,16 +44,27 @@ export function Sheet({
   leading,
   trailing,
   footer,
+  bodyHeight,
   onClose,
   children,
-}: SheetProps): ReactElement {
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(reducedMotion ? 0 : RISE));
+  const [hasBody, setHasBody] = useState(bodyHeight === undefined);
   const [openedAt] = useState(() => performance.now());
 
-  useEffect(() => settle(offset), [offset]);
+  useEffect(() => {
+    // After the first frame, so that the tap is answered before the heavy work.
+    const frame = requestAnimationFrame(() =>
+      setTimeout(() => {
+        setHasBody(true);
+        settle(offset);
+      }),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [offset]);
 
   const drag = useMemo(
     () =>
@@ -101,7 +114,11 @@ export function Sheet({
               <IconButton icon="close" label="Close" testID="sheet-close" onPress={onClose} />
             </Row>
           </View>
-          {children && <Page style={styles.body}>{children}</Page>}
+          {children && (
+            <Page style={[styles.body, { height: hasBody ? undefined : bodyHeight }]}>
+              {hasBody && children}
+            </Page>
+          )}
           {footer && <Pinned gap={2}>{footer}</Pinned>}
         </Animated.View>
       </KeyboardAvoidingView>

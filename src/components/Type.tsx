@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { UNPOSITIONED } from '@/theme/measures';
 import type { ColorRole } from '@/theme/palettes';
 import { type Voice, VOICES } from '@/theme/typography';
-import { usePalette } from '@/theme/useTheme';
+import { themedStyles } from '@/theme/useTheme';
 
 interface Props extends TextProps {
   voice?: Voice;
@@ -12,14 +13,11 @@ interface Props extends TextProps {
 }
 
 export function Type({ voice = 'body', color, centered, style, ...rest }: Props): ReactElement {
-  const colors = usePalette();
+  const inks = useInks();
   const role = color ?? (voice === 'note' || voice === 'measure' ? 'softInk' : 'ink');
-  // Right-to-left text keeps its direction but lines up with its neighbours.
+
   return (
-    <Text
-      {...rest}
-      style={[VOICES[voice], { color: colors[role], textAlign: centered ? 'center' : 'left' }, style]}
-    />
+    <Text {...rest} style={[VOICES[voice], centered ? styles.centered : styles.aligned, inks[role], style]} />
   );
 }
 
@@ -30,3 +28,13 @@ export function SectionLabel({ children }: { children: string }): ReactElement {
     </Type>
   );
 }
+
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);
+
+const styles = StyleSheet.create({
+  // Right-to-left text keeps its direction but lines up with its neighbours.
+  aligned: { ...UNPOSITIONED, textAlign: 'left' },
+  centered: { ...UNPOSITIONED, textAlign: 'center' },
+});

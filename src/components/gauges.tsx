@@ -32,6 +32,7 @@ export function Ring({ score, label, color, size = 44, testID }: RingProps): Rea
             {...circle}
             stroke={colors[color]}
             strokeLinecap="round"
+            transform={`rotate(-90 ${size / 2} ${size / 2})`}
             strokeDasharray={[(length * score) / 100, length]}
           />
         )}
@@ -81,5 +82,5 @@ export function Bar({
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
-  arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  arc: { position: 'absolute' },
 });

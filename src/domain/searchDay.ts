@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { once } from '@/utils/once';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
 
 /** The searches that this device has made in one of YouTube's days. */
@@ -11,16 +12,21 @@ export const SearchTally = z.object({
 });
 export type SearchTally = z.infer<typeof SearchTally>;
 
-const PACIFIC_DATE = new Intl.DateTimeFormat('en-US', {
-  timeZone: 'America/Los_Angeles',
-  year: 'numeric',
-  month: '2-digit',
-  day: '2-digit',
-});
+const pacificDate = once(
+  () =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: 'America/Los_Angeles',
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    }),
+);
 
 /** YouTube's quota day, as YYYY-MM-DD. */
 export function pacificDay(now: number): string {
-  return PACIFIC_DATE.format(now).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
+  return pacificDate()
+    .format(now)
+    .replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
 }
 
 /** The next Pacific midnight: 07:00 UTC in summer time, else 08:00. */

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
@@ -47,15 +47,13 @@ export function AppRoot({ app }: { app: App }): ReactElement {
     <Provider store={app.store}>
       <ServicesContext value={app.services}>
         <QueryClientProvider client={app.services.queries}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <ThemedFrame>
-                <ToastProvider>
-                  <Screens app={app} />
-                </ToastProvider>
-              </ThemedFrame>
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <ThemedFrame>
+              <ToastProvider>
+                <Screens app={app} />
+              </ToastProvider>
+            </ThemedFrame>
+          </SafeAreaProvider>
         </QueryClientProvider>
       </ServicesContext>
     </Provider>

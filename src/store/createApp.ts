@@ -24,6 +24,7 @@ import { createLiveVideoData } from '@/services/videoData/liveVideoData';
 import { createSampleVideoData, type SampleVideoData } from '@/services/videoData/sampleVideoData';
 import type { VideoData } from '@/services/videoData/types';
 import { createYouTubeRequests } from '@/services/videoData/youtubeRequests';
+import { once } from '@/utils/once';
 
 import { restoreSavedState, savingMiddleware } from './persistence';
 import { restored, rootReducer, type RootState } from './rootReducer';
@@ -84,6 +85,15 @@ export async function createApp({
   const getKey = (): string => secrets.get('dataKey') || env.videoApiKey;
   const buildModel = env.modelUrl ? { url: env.modelUrl, name: env.modelName } : null;
 
+  const sampleData = once(() => createSampleVideoData());
+  const liveData = once(() =>
+    createLiveVideoData(
+      createYouTubeRequests({ baseUrl: env.videoApiUrl, getKey }),
+      cache,
+      createSearchMeter(store),
+    ),
+  );
+
   const services: Services = {
     env,
     notifier,
@@ -95,12 +105,12 @@ export async function createApp({
     cacheRows,
     secrets,
     videoData: {
-      sample: createSampleVideoData(),
-      live: createLiveVideoData(
-        createYouTubeRequests({ baseUrl: env.videoApiUrl, getKey }),
-        cache,
-        (leave, search) => createSearchMeter(store)(leave, search),
-      ),
+      get sample() {
+        return sampleData();
+      },
+      get live() {
+        return liveData();
+      },
     },
     modelSettings: () => store.getState().settings.model ?? buildModel,
     textModel() {

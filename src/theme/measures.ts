@@ -4,3 +4,6 @@ export const GAP = 10;
 export const TARGET = 44;
 export const COLUMN_WIDTH = 560;
 export const RADIUS = { card: 14, field: 12, sheet: 24 };
+
+/** For a box that nothing is positioned against. In a browser every positioned box is a layer to paint. */
+export const UNPOSITIONED = { position: 'static' } as const;

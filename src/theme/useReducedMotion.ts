@@ -1,10 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Asked afresh whenever something that moves appears. Until the first answer, nothing moves. */
+// Shared, so that something that appears already knows the answer that the navigator asked for at start-up.
+let isReduced = false;
+
+function watch(onChange: () => void): () => void {
+  const note = (value: boolean): void => {
+    isReduced = value;
+    onChange();
+  };
+  void AccessibilityInfo.isReduceMotionEnabled().then(note);
+  const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', note);
+  return () => subscription.remove();
+}
+
 export function useReducedMotion(): boolean {
-  return (
-    useQuery({ queryKey: ['reducedMotion'], queryFn: () => AccessibilityInfo.isReduceMotionEnabled() })
-      .data ?? true
-  );
+  return useSyncExternalStore(watch, () => isReduced);
 }

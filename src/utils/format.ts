@@ -1,6 +1,8 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 
+import { once } from './once';
+
 const UNITS = [
   [1e9, 'B'],
   [1e6, 'M'],
@@ -35,12 +37,17 @@ export function shortAge(since: string, until: string): string {
 
 type Moment = string | number;
 
+const timeFormat = once(() => new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' }));
+const dateFormat = once(
+  () => new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric' }),
+);
+
 export function clockTime(moment: Moment): string {
-  return new Date(moment).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return timeFormat().format(new Date(moment));
 }
 
 export function shortDate(moment: Moment): string {
-  return new Date(moment).toLocaleDateString(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
+  return dateFormat().format(new Date(moment));
 }
 
 export function dateAndTime(moment: Moment): string {

@@ -3,10 +3,13 @@ const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u061C\u202A-\u202E\u2060-\u2069\uFE
 const WIDE_OR_STYLED = /[\uFF01-\uFF9F\u{1D400}-\u{1D7FF}]+/gu;
 const EMOJI =
   /(?:[\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\uFE0F|\u20E3)\u200D?/gu;
+/** Most tags and titles are, and a run reads thousands of them. */
+const ALREADY_TIDY = /^[!-~]+(?: [!-~]+)*$/;
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
 
 /** One line of text, as it would have been typed on a plain keyboard. */
 export function tidy(text: string): string {
+  if (ALREADY_TIDY.test(text)) return text;
   return text
     .replace(LONE_SURROGATE, '')
     .replace(INVISIBLE, '')

@@ -10,3 +10,8 @@ export function isWithin(periodMs: number, moment: string | number | null, now: 
 export function toIso(moment: number): string {
   return new Date(moment).toISOString();
 }
+
+/** Lets the screen draw and respond before work goes on. */
+export function pause(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms));
+}

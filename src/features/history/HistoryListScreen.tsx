@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useDebounce } from 'use-debounce';
 
 import { Button, TextButton } from '@/components/Button';
@@ -105,18 +106,20 @@ export function HistoryListScreen(): ReactElement {
         </>
       )}
       {shown.length > 0 ? (
-        <FlashList
-          // A new search starts from the top.
-          key={`${tool} ${query}`}
-          data={shown}
-          keyExtractor={(item) => item.key}
-          renderItem={({ item }) => (
-            <HistoryRow item={item} onOpen={open} onPin={actions.pin} onDelete={actions.remove} />
-          )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.gutter}
-        />
+        <GestureHandlerRootView>
+          <FlashList
+            // A new search starts from the top.
+            key={`${tool} ${query}`}
+            data={shown}
+            keyExtractor={(item) => item.key}
+            renderItem={({ item }) => (
+              <HistoryRow item={item} onOpen={open} onPin={actions.pin} onDelete={actions.remove} />
+            )}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.gutter}
+          />
+        </GestureHandlerRootView>
       ) : (
         <Page>
           <NothingToShow list={list} />

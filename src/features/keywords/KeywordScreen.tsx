@@ -65,9 +65,7 @@ export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
         {(!entry || isNewSeed || isTyping) && <CostLine seed={field.value} />}
       </Pinned>
       {entry && field.value !== '' ? (
-        <KeywordResult key={entry.id} entry={entry}>
-          {samples}
-        </KeywordResult>
+        <KeywordResult key={entry.id} entry={entry} alternatives={samples} />
       ) : (
         <Page gap={18}>
           {isFirstVisit && (

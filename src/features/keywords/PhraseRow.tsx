@@ -12,6 +12,7 @@ import { type Scores, scoresOf } from './assessment';
 import { ScoreRing } from './ScoreRing';
 import { bandOf } from './scoring';
 import { StarButton } from './StarButton';
+import { SteadyHeight } from './SteadyHeight';
 import { BAND_COLORS, figuresInWords, gradeOf, ORIGINS, sentenceFor } from './wording';
 
 interface Props {
@@ -20,12 +21,16 @@ interface Props {
   locale: SearchLocale;
   testID: string;
   isScoring?: boolean;
+  keepsHeight?: boolean;
   /** Takes the place of the phrase's origin. */
   footnote?: string;
   onOpen(phrase: string): void;
 }
 
-function Figures({ volume, competition }: Scores): ReactElement {
+/** One element before and after scoring: a browser drops a click whose target was replaced. */
+function Figures({ scores, isScoring }: { scores: Scores | null; isScoring?: boolean }): ReactElement {
+  if (!scores) return <Type voice="measure">{isScoring ? 'Scoring…' : 'Not scored'}</Type>;
+  const { volume, competition } = scores;
   const band = volume === null ? null : bandOf(volume);
   return (
     <Type voice="measure">
@@ -53,6 +58,7 @@ export const PhraseRow = memo(function PhraseRow({
   locale,
   testID,
   isScoring,
+  keepsHeight = false,
   footnote,
   onOpen,
 }: Props) {
@@ -63,26 +69,24 @@ export const PhraseRow = memo(function PhraseRow({
   const sentence = isScoring && !scores ? 'Looking at its top videos' : sentenceFor(row, scores);
   const origin = footnote ?? ORIGINS[row.origin];
   return (
-    <CardRow
-      testID={testID}
-      featured={testID === 'keyword-seed'}
-      aria-label={`${row.phrase}. ${figuresInWords(scores)}. ${sentence}. ${origin}`}
-      onPress={() => onOpen(row.phrase)}
-      actions={<StarButton row={row} scope={{ source, locale }} />}
-    >
-      <ScoreRing scores={scores} />
-      <Column fill gap={1}>
-        <Type voice="name" testID="keyword-phrase">
-          {row.phrase}
-        </Type>
-        {scores ? (
-          <Figures {...scores} />
-        ) : (
-          <Type voice="measure">{isScoring ? 'Scoring…' : 'Not scored'}</Type>
-        )}
-        <Type voice="note">{sentence}</Type>
-        <Type voice="measure">{dotted(scores && gradeOf(scores.opportunity).word, origin)}</Type>
-      </Column>
-    </CardRow>
+    <SteadyHeight locked={keepsHeight}>
+      <CardRow
+        testID={testID}
+        featured={testID === 'keyword-seed'}
+        aria-label={`${row.phrase}. ${figuresInWords(scores)}. ${sentence}. ${origin}`}
+        onPress={() => onOpen(row.phrase)}
+        actions={<StarButton row={row} scope={{ source, locale }} />}
+      >
+        <ScoreRing scores={scores} />
+        <Column fill gap={1}>
+          <Type voice="name" testID="keyword-phrase">
+            {row.phrase}
+          </Type>
+          <Figures scores={scores} isScoring={isScoring} />
+          <Type voice="note">{sentence}</Type>
+          <Type voice="measure">{dotted(scores && gradeOf(scores.opportunity).word, origin)}</Type>
+        </Column>
+      </CardRow>
+    </SteadyHeight>
   );
 });

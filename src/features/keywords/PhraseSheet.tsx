@@ -27,6 +27,16 @@ interface Props {
   onClose(): void;
 }
 
+const BODY_HEIGHT = 490;
+
+function Provenance({ row: { origin, evidence }, scope }: Omit<Props, 'onClose'>): ReactElement {
+  return (
+    <Type voice="measure">
+      {dotted(ORIGINS[origin], scope.locale.region, evidence && dateAndTime(evidence.measuredAt))}
+    </Type>
+  );
+}
+
 function ExploreButton({ phrase, onPress }: { phrase: string; onPress(): void }): ReactElement {
   const isLive = useAppSelector((state) => state.session.source) === 'live';
   const cost = useSeedCost(phrase);
@@ -86,6 +96,7 @@ export function PhraseSheet({ row, scope, onClose }: Props): ReactElement {
       leading={<ScoreRing scores={scores} size={54} />}
       trailing={<StarButton row={row} scope={scope} />}
       footer={footer}
+      bodyHeight={evidence?.top.length ? BODY_HEIGHT : undefined}
       onClose={onClose}
     >
       {evidence && scores && (
@@ -94,9 +105,7 @@ export function PhraseSheet({ row, scope, onClose }: Props): ReactElement {
       {evidence && row.problem && (
         <Notice message="Channel sizes could not be loaded, so the score may be too low." />
       )}
-      <Type voice="measure">
-        {dotted(ORIGINS[row.origin], scope.locale.region, evidence && dateAndTime(evidence.measuredAt))}
-      </Type>
+      <Provenance row={row} scope={scope} />
       <Type voice="note">
         {sample ? 'Sample data: these videos are invented, not from YouTube.' : ESTIMATES_NOTE}
       </Type>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { FailureNotice } from '@/components/failures';
 import { Bar } from '@/components/gauges';
@@ -17,11 +17,15 @@ import { costInWords } from './CostLine';
 import { completeRun } from './runActions';
 import { useCompletionCost } from './runCost';
 
-export function RunProgress({ run: { entry, jobs } }: { run: OpenRun }): ReactElement {
+export const RunProgress = memo(function RunProgress({
+  run: { entry, jobs },
+}: {
+  run: OpenRun;
+}): ReactElement {
   const { rows, locale, expanded } = entry.output;
   const total = rows.length - 1;
   const scored = countWhere(rows.slice(1), (row) => row.evidence !== null);
-  const progress = expanded || jobs === 0 ? `${scored} of ${total} scored` : 'Finding phrases…';
+  const progress = expanded || jobs === 0 ? `${scored}/${total} scored` : 'Finding ideas';
   return (
     <Column gap={4}>
       <Row spread>
@@ -35,10 +39,10 @@ export function RunProgress({ run: { entry, jobs } }: { run: OpenRun }): ReactEl
       </Column>
     </Column>
   );
-}
+});
 
 /** The last row's problem is the one that ended the run; an earlier one may have been its own alone. */
-export function whyUnfinished({ rows }: KeywordRun): FailureKind {
+function whyUnfinished({ rows }: KeywordRun): FailureKind {
   return (
     rows
       .filter(needsScoring)

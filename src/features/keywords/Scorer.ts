@@ -8,6 +8,7 @@ import { isPresent } from '@/utils/collections';
 import { evidenceFrom, topHits } from './evidence';
 import { TOP_PLACES } from './scoring';
 
+const FIRST_BATCH = 2;
 /** Ten phrases' top five fill one request for videos and one for channels. */
 const FULL_BATCH = PAGE_SIZE / TOP_PLACES;
 /** So that one search that hangs does not hold back those that have answered. */
@@ -48,11 +49,10 @@ export class Scorer {
     this.stopped = new Promise((resolve) => options.signal.addEventListener('abort', resolve));
   }
 
-  /** Resolves once every one of these phrases has had its outcome reported. */
+  /** Calls may overlap, and share batches. Once all of them have resolved, every outcome has been reported. */
   async score(phrases: readonly string[]): Promise<void> {
     this.unanswered += phrases.length;
     await Promise.all(phrases.map((phrase) => this.searchAndQueue(phrase)));
-    this.sendBatch();
     await Promise.all(this.batches);
   }
 
@@ -91,11 +91,18 @@ export class Scorer {
     } catch (error) {
       this.options.onOutcomes([{ phrase, evidence: null, problem: failureKindOf(error) }]);
     }
-    // The first wave is not held for a full batch, so that the first rows come early.
-    const batchSize = this.lookedUp < MAX_SEARCHES_IN_FLIGHT ? MAX_SEARCHES_IN_FLIGHT : FULL_BATCH;
     clearTimeout(this.lull);
-    if (--this.unanswered === 0 || this.waiting.length >= batchSize) this.sendBatch();
+    this.unanswered--;
+    if (this.isBatchDue()) this.sendBatch();
     else this.lull = setTimeout(() => this.sendBatch(), LONGEST_LULL_MS);
+  }
+
+  private isBatchDue(): boolean {
+    if (this.unanswered === 0) return true;
+    // The seed and the first phrase to answer go ahead alone, so that a row shows early.
+    if (this.lookedUp < FIRST_BATCH) return this.lookedUp + this.waiting.length >= FIRST_BATCH;
+    // Near the end, a look-up would take a connection from the last searches and add a round trip.
+    return this.waiting.length >= FULL_BATCH && this.unanswered >= FULL_BATCH;
   }
 
   /** Look-ups that start in the same moment share their requests. */

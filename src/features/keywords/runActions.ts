@@ -9,10 +9,12 @@ import { newEntry } from '@/store/newEntry';
 import { selectScope } from '@/store/selectors';
 import { seedRun } from '@/store/slices/recentSeeds';
 import { uniqueBy } from '@/utils/collections';
-import { isWithin } from '@/utils/time';
+import { isWithin, pause } from '@/utils/time';
 
 import { modelIdeas, variationIdeas, videoIdeas } from './expansions';
 import { isRunning, type Job, type RunEntry, runJob, stopRuns, unfinishedWork } from './runJob';
+
+const DRAW_FIRST_MS = 120;
 
 const recipe = (): AppThunk<string> => (_dispatch, getState, services) =>
   `${getState().settings.phraseCount} ${services.textModel()?.id ?? ''}`.trim();
@@ -102,7 +104,7 @@ export function completeRun(entry: RunEntry, { retryModel = false } = {}): AppTh
         const needsExpansions = !run.expanded || (retryModel && run.modelFailed);
         await Promise.all([job.score(missingPhrases(run)), needsExpansions && dispatch(expand(job))]);
         // Mining two hundred videos takes a moment, so the last scores are drawn first.
-        if (job.scorer.videosSeen.size > 0) await new Promise((resolve) => setTimeout(resolve, 30));
+        if (job.scorer.videosSeen.size > 0) await pause(DRAW_FIRST_MS);
         offerMoreIdeas(job);
       }),
     );

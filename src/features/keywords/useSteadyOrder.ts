@@ -4,15 +4,15 @@ import type { ScrollViewProps } from 'react-native';
 /** Long enough for a lifted finger's tap to land. */
 const RELEASE_MS = 400;
 
-/** Whether a finger came down on the list while it was changing and is still there, and the props that tell. */
-export function useTouchHold(isChanging: boolean): [boolean, ScrollViewProps] {
+/** Whether a finger came down on the list while it could change, and is still there, and the props that tell. */
+export function useTouchHold(canChange: boolean): [boolean, ScrollViewProps] {
   const [isHeld, setHeld] = useState(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(timer.current), []);
 
   function hold(): void {
     clearTimeout(timer.current);
-    if (isChanging) setHeld(true);
+    if (canChange) setHeld(true);
   }
   function release(): void {
     clearTimeout(timer.current);

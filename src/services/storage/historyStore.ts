@@ -1,6 +1,8 @@
 import { EntryHeading, entryKey, HistoryEntry } from '@/domain/history';
 import { fold } from '@/utils/text';
 
+import { pause } from '@/utils/time';
+
 import { type RowStore, valueOf } from './rowStore';
 
 const PREFIX = 'history/';
@@ -82,7 +84,9 @@ export class HistoryStore {
       for (let start = 0; start < newestFirst.length; start += ROWS_PER_READ) {
         const readings = await this.rows.read(newestFirst.slice(start, start + ROWS_PER_READ), EntryHeading);
         for (const heading of readings.map(valueOf)) if (heading) this.enlist(heading);
-        this.announce();
+        if (start === 0) this.announce();
+        // The newest page is drawn and can be used while the rest is read.
+        if (start + ROWS_PER_READ < newestFirst.length) await pause(0);
       }
       this.status = 'ready';
     } catch {

@@ -1,6 +1,7 @@
 import { Failure, type FailureKind } from '@/domain/failure';
 import type { Upload } from '@/domain/video';
 import { isPresent } from '@/utils/collections';
+import { once } from '@/utils/once';
 import { toIso } from '@/utils/time';
 
 import { type Catalogue, createSampleLibrary } from './sampleLibrary';
@@ -27,9 +28,8 @@ export function latestUploads({ videos }: Catalogue, channelId: string): Upload[
 
 /** The stand-in for YouTube, and what the app runs on without a key. It answers at once and caches nothing. */
 export function createSampleVideoData(): SampleVideoData {
-  let built: Catalogue | undefined;
   let failure: FailureKind | null = null;
-  const library = (): Catalogue => (built ??= createSampleLibrary(Date.now()));
+  const library = once(() => createSampleLibrary(Date.now()));
 
   async function answer<T>(find: (catalogue: Catalogue) => T | undefined): Promise<T> {
     if (failure && failure !== 'videoNotFound') throw new Failure(failure);
