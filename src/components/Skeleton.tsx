@@ -6,7 +6,7 @@ import { usePalette } from '@/theme/useTheme';
 import { Card } from './Card';
 import { Column, Row } from './layout';
 
-export function Bone({ width, height = 10 }: { width: DimensionValue; height?: number }): ReactElement {
+function Bone({ width, height = 10 }: { width: DimensionValue; height?: number }): ReactElement {
   return <View style={{ width, height, borderRadius: height / 2, backgroundColor: usePalette().line }} />;
 }
 

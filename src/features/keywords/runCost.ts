@@ -9,7 +9,7 @@ import { countWhere } from '@/utils/collections';
 import { findRecentRun, missingPhrases } from './runActions';
 
 /** The most searches that completing a run can take. */
-export function costToComplete(run: KeywordRun, { retryModel = false } = {}): AppThunk<Promise<number>> {
+function costToComplete(run: KeywordRun, { retryModel = false } = {}): AppThunk<Promise<number>> {
   return async (_dispatch, getState, { videoData }) => {
     if (run.source === 'sample') return 0;
     const free = await Promise.all(
@@ -21,7 +21,7 @@ export function costToComplete(run: KeywordRun, { retryModel = false } = {}): Ap
 }
 
 /** The most searches that running a seed can take. */
-export function costOfSeed(seed: string): AppThunk<Promise<number>> {
+function costOfSeed(seed: string): AppThunk<Promise<number>> {
   return async (dispatch, getState, { videoData }) => {
     const recent = await dispatch(findRecentRun(seed));
     if (recent) return dispatch(costToComplete(recent.output, { retryModel: true }));

@@ -9,7 +9,7 @@ export interface Movement {
   isGain: boolean;
 }
 
-export function movement(from: Rank, to: Rank): Movement | null {
+function movement(from: Rank, to: Rank): Movement | null {
   if (from === to) return null;
   if (from === null) return { mark: '▲ New', spoken: `entered the top ${RANK_DEPTH}`, isGain: true };
   if (to === null) return { mark: '▼ Out', spoken: `left the top ${RANK_DEPTH}`, isGain: false };

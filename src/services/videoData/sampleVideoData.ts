@@ -8,7 +8,7 @@ import { type Catalogue, createSampleLibrary } from './sampleLibrary';
 import { SAMPLE_TOPICS } from './sampleTopics';
 import { PAGE_SIZE, type VideoData } from './types';
 
-export interface Suggestion {
+interface Suggestion {
   label: string;
   value: string;
 }

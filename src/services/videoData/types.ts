@@ -10,7 +10,7 @@ export interface SearchQuery {
   pageToken?: string;
 }
 
-export interface SearchPolicy {
+interface SearchPolicy {
   /** Whether a cached page will do. By default it will. */
   reuse?: (page: SearchPage) => boolean;
   /** How many of the day's searches must be left over. */
