@@ -37,8 +37,32 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Open for as long as it is mounted. As a Modal, it takes Android's Back and the Escape key before its screen does. */
+/** As a Modal, it takes Android's Back and the Escape key before its screen does. */
 export function Sheet({
+  isOpen = true,
+  ...panel
+}: Props & {
+  /** A sheet that is opened often can wait closed, and then opens sooner. */ isOpen?: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panel.title}
+      onRequestClose={panel.onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + 16 }]}>
+        {isOpen && <Panel {...panel} />}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function Panel({
   title,
   subtitle,
   leading,
@@ -78,51 +102,43 @@ export function Sheet({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + 16 }]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={() => performance.now() - openedAt > BACKDROP_DELAY_MS && onClose()}
-        />
-        <Animated.View
-          style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: offset }] }]}
-        >
-          <View {...drag.panHandlers}>
-            <View style={styles.grabber} />
-            <Row gap={0} style={styles.header}>
-              {leading}
-              <Column fill gap={2} style={!!leading && styles.afterLeading}>
-                <Type
-                  role="heading"
-                  aria-level={2}
-                  voice={leading ? 'heading' : 'title'}
-                  maxFontSizeMultiplier={1.4}
-                >
-                  {title}
-                </Type>
-                {!!subtitle && <Type voice="note">{subtitle}</Type>}
-              </Column>
-              {trailing}
-              <IconButton icon="close" label="Close" testID="sheet-close" onPress={onClose} />
-            </Row>
-          </View>
-          {children && (
-            <Page style={[styles.body, { height: hasBody ? undefined : bodyHeight }]}>
-              {hasBody && children}
-            </Page>
-          )}
-          {footer && <Pinned gap={2}>{footer}</Pinned>}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={() => performance.now() - openedAt > BACKDROP_DELAY_MS && onClose()}
+      />
+      <Animated.View
+        style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: offset }] }]}
+      >
+        <View {...drag.panHandlers}>
+          <View style={styles.grabber} />
+          <Row gap={0} style={styles.header}>
+            {leading}
+            <Column fill gap={2} style={!!leading && styles.afterLeading}>
+              <Type
+                role="heading"
+                aria-level={2}
+                voice={leading ? 'heading' : 'title'}
+                maxFontSizeMultiplier={1.4}
+              >
+                {title}
+              </Type>
+              {!!subtitle && <Type voice="note">{subtitle}</Type>}
+            </Column>
+            {trailing}
+            <IconButton icon="close" label="Close" testID="sheet-close" onPress={onClose} />
+          </Row>
+        </View>
+        {children && (
+          <Page style={[styles.body, { height: hasBody ? undefined : bodyHeight }]}>
+            {hasBody && children}
+          </Page>
+        )}
+        {footer && <Pinned gap={2}>{footer}</Pinned>}
+      </Animated.View>
+    </>
   );
 }
 

@@ -48,8 +48,13 @@ export function KeywordResult({ entry, alternatives }: Props): ReactElement {
   return (
     <>
       <RunList run={run} onOpen={setOpenPhrase} onMoreIdeas={showIdeas} />
-      {isFocused && openRow && (
-        <PhraseSheet row={openRow} scope={output} onClose={() => setOpenPhrase(null)} />
+      {seedRow && (
+        <PhraseSheet
+          isOpen={isFocused && !!openRow}
+          row={openRow ?? seedRow}
+          scope={output}
+          onClose={() => setOpenPhrase(null)}
+        />
       )}
       {isFocused && showingIdeas && <MoreIdeasSheet run={run} onClose={() => setShowingIdeas(false)} />}
     </>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button, TextButton } from '@/components/Button';
 import { Row } from '@/components/layout';
@@ -24,12 +24,13 @@ import { ESTIMATES_NOTE, ORIGINS, sentenceFor } from './wording';
 interface Props {
   row: KeywordRow;
   scope: SearchScope;
+  isOpen?: boolean;
   onClose(): void;
 }
 
 const BODY_HEIGHT = 490;
 
-function Provenance({ row: { origin, evidence }, scope }: Omit<Props, 'onClose'>): ReactElement {
+function Provenance({ row: { origin, evidence }, scope }: Pick<Props, 'row' | 'scope'>): ReactElement {
   return (
     <Type voice="measure">
       {dotted(ORIGINS[origin], scope.locale.region, evidence && dateAndTime(evidence.measuredAt))}
@@ -49,13 +50,13 @@ function ExploreButton({ phrase, onPress }: { phrase: string; onPress(): void })
   );
 }
 
-export function PhraseSheet({ row, scope, onClose }: Props): ReactElement {
+export function PhraseSheet({ row, scope, isOpen, onClose }: Props): ReactElement {
   const { phrase, evidence } = row;
   const moves = useMoves();
   const sample = scope.source === 'sample';
   const { copy } = useTakeAway(sample);
   const channelSize = useAppSelector((state) => state.settings.channelSize);
-  const [showingGuide, setShowingGuide] = useState(false);
+
   const scores = scoresOf(row, channelSize);
 
   const closingThen = (act: () => void) => (): void => {
@@ -91,6 +92,7 @@ export function PhraseSheet({ row, scope, onClose }: Props): ReactElement {
 
   return (
     <Sheet
+      isOpen={isOpen}
       title={phrase}
       subtitle={sentenceFor(row, scores)}
       leading={<ScoreRing scores={scores} size={54} />}
@@ -109,14 +111,7 @@ export function PhraseSheet({ row, scope, onClose }: Props): ReactElement {
       <Type voice="note">
         {sample ? 'Sample data: these videos are invented, not from YouTube.' : ESTIMATES_NOTE}
       </Type>
-      {evidence &&
-        (showingGuide ? (
-          <ScoreGuide evidence={evidence} channelSize={channelSize} />
-        ) : (
-          <Row>
-            <TextButton label="How is this scored?" onPress={() => setShowingGuide(true)} />
-          </Row>
-        ))}
+      {evidence && <ScoreGuide evidence={evidence} channelSize={channelSize} />}
     </Sheet>
   );
 }

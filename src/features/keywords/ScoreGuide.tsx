@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Column } from '@/components/layout';
+import { TextButton } from '@/components/Button';
+import { Column, Row } from '@/components/layout';
 import { Type } from '@/components/Type';
 import type { Evidence } from '@/domain/keywordRun';
 import { compactNumber } from '@/utils/format';
@@ -15,6 +16,15 @@ export function ScoreGuide({
   evidence: Evidence;
   channelSize: number | null;
 }): ReactElement {
+  const [isShown, setShown] = useState(false);
+  if (!isShown) {
+    return (
+      <Row>
+        <TextButton label="How is this scored?" onPress={() => setShown(true)} />
+      </Row>
+    );
+  }
+
   const { score, medianViews, relevance, demand, room, fit } = opportunityOf(evidence, channelSize);
   const reach = channelSize === null ? 'under 100K subscribers' : 'up to ten times your size';
   const [d, r, f] = [demand, room, fit].map((factor) => factor.toFixed(2));
