@@ -4,6 +4,7 @@ import type { ScrollViewProps } from 'react-native';
 import type { Author } from '@/domain/history';
 import { useServices } from '@/store/hooks';
 import { GAP } from '@/theme/measures';
+import { useTextRoom } from '@/theme/useTextRoom';
 
 import { Button } from './Button';
 import { ErrorText } from './Field';
@@ -11,6 +12,8 @@ import { Page, Pinned, Row } from './layout';
 import { Notice } from './Notice';
 import { Type } from './Type';
 import { useTakeAway } from './useTakeAway';
+
+const ROOM_FOR_THREE_LABELS = 360;
 
 export const AUTHOR_NOTES: Record<Author, string> = {
   model: 'Written by your model.',
@@ -43,6 +46,7 @@ export function ResultFrame(props: Props): ReactElement {
   const { sample, copyText, shareText, refusal, credit, extraButton, scrollProps, children } = props;
   const { Banner } = useServices().ads;
   const { copy, share } = useTakeAway(sample);
+  const isTight = useTextRoom() < ROOM_FOR_THREE_LABELS && !!extraButton;
   const disabled = !!refusal || copyText === '';
   return (
     <>
@@ -61,7 +65,8 @@ export function ResultFrame(props: Props): ReactElement {
         <Row wrap gap={8}>
           {extraButton}
           <Button
-            grow
+            grow={!isTight}
+            iconOnly={isTight}
             testID="copy"
             kind={extraButton ? 'secondary' : 'primary'}
             icon="copy-outline"
@@ -70,7 +75,8 @@ export function ResultFrame(props: Props): ReactElement {
             onPress={() => copy(copyText)}
           />
           <Button
-            grow
+            grow={!isTight}
+            iconOnly={isTight}
             testID="share"
             kind="secondary"
             icon="share-outline"

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useMoves } from '@/navigation/hooks';
-import { GAP, GUTTER } from '@/theme/measures';
+import { GAP, GUTTER, PINNED_TEXT } from '@/theme/measures';
 import { themedStyles } from '@/theme/useTheme';
 
 import { IconButton } from './Button';
@@ -37,12 +37,7 @@ export function Screen({ title, root, eyebrow, action, children }: Props): React
                 {eyebrow}
               </Type>
             )}
-            <Type
-              role="heading"
-              voice={root ? 'display' : 'title'}
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
-            >
+            <Type role="heading" voice={root ? 'display' : 'title'} numberOfLines={2} {...PINNED_TEXT}>
               {title}
             </Type>
           </Column>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS } from '@/theme/measures';
+import { PINNED_TEXT, RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/useTheme';
 
 import { Touchable } from './Touchable';
@@ -35,6 +35,7 @@ export function Segmented<Value extends string | number>({
           style={[styles.segment, option.value === value && styles.chosen]}
         >
           <Type
+            {...PINNED_TEXT}
             voice="control"
             centered
             color={option.value === value ? 'ink' : 'softInk'}

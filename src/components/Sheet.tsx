@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import {
   Animated,
@@ -11,7 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLUMN_WIDTH, GUTTER, RADIUS } from '@/theme/measures';
+import { COLUMN_WIDTH, GUTTER, PINNED_TEXT, RADIUS } from '@/theme/measures';
 import { useReducedMotion } from '@/theme/useReducedMotion';
 import { themedStyles } from '@/theme/useTheme';
 
@@ -46,9 +47,11 @@ export function Sheet({
 }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A share or a link can bring another screen to the front, and the sheet must not cover it.
+  const isShown = useIsFocused() && isOpen;
   return (
     <Modal
-      visible={isOpen}
+      visible={isShown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -56,7 +59,7 @@ export function Sheet({
       onRequestClose={panel.onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + 16 }]}>
-        {isOpen && <Panel {...panel} />}
+        {isShown && <Panel {...panel} />}
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -117,12 +120,7 @@ function Panel({
           <Row gap={0} style={styles.header}>
             {leading}
             <Column fill gap={2} style={!!leading && styles.afterLeading}>
-              <Type
-                role="heading"
-                aria-level={2}
-                voice={leading ? 'heading' : 'title'}
-                maxFontSizeMultiplier={1.4}
-              >
+              <Type role="heading" aria-level={2} voice={leading ? 'heading' : 'title'} {...PINNED_TEXT}>
                 {title}
               </Type>
               {!!subtitle && <Type voice="note">{subtitle}</Type>}
@@ -136,7 +134,11 @@ function Panel({
             {hasBody && children}
           </Page>
         )}
-        {footer && <Pinned gap={2}>{footer}</Pinned>}
+        {footer && (
+          <Pinned gap={2} style={styles.footer}>
+            {footer}
+          </Pinned>
+        )}
       </Animated.View>
     </>
   );
@@ -166,5 +168,6 @@ const useStyles = themedStyles((colors) => ({
   },
   header: { paddingLeft: GUTTER, paddingRight: 6, paddingTop: 8, paddingBottom: 12 },
   afterLeading: { marginLeft: 12 },
+  footer: { paddingTop: 8 },
   body: { flexGrow: 0 },
 }));

@@ -69,7 +69,7 @@ export const FAILURES: Record<FailureKind, Wording> = {
   videoNotFound: { message: 'Video not found or not public', brief: 'Video not found' },
   channelNotFound: { message: 'Channel not found. Check the link or @handle', brief: 'Channel not found' },
   notInSample: {
-    message: 'This is not in the sample library. Add a free YouTube data key to use real data',
+    message: 'That is not in the sample library. Add a free YouTube data key to use real data',
     brief: 'This is not in the sample library',
     remedy: 'settings',
   },

@@ -13,6 +13,12 @@ const TASK = listOf(`how to _, how to _ for beginners, how to _ step by step, ho
   best way to _, easiest way to _, how to _ properly, how to _ from scratch, how to _ on a budget, how to _ like a pro,
   how to _ for the first time, how not to _, how long does it take to _, is it hard to _, what you need to _,
   cheapest way to _, how to _ tutorial, how to _ tips`);
+/** For a seed that already names a kind of video, or is too long to take a clause around it. */
+const SPECIFIC =
+  listOf(`_ for beginners, best _, advanced _, _ step by step, _ with examples, easy _, quick _, complete _,
+  _ from scratch, _ for kids`);
+const NAMES_FORMAT = /\b(?:tutorial|guide|review|tips|course|lesson|recipe)s?\b/;
+const MOST_WORDS_IN_CLAUSE = 4;
 const SENTENCE = listOf('_ explained, _ for beginners, _ in simple terms, _ short answer, _ with examples');
 
 const IN_LANGUAGE: Record<string, string[]> = {
@@ -64,7 +70,11 @@ function patternsFor(seed: string, language: string): { patterns: string[]; subj
   const shape = shapeOf(seed);
   if (shape.kind === 'task') return { patterns: TASK, subject: shape.action };
   if (shape.kind === 'sentence') return { patterns: SENTENCE, subject: seed.replace(/\?$/, '') };
-  return { patterns: (LATIN_LANGUAGES.includes(language) && IN_LANGUAGE[language]) || NOUN, subject: seed };
+  const english = NAMES_FORMAT.test(seed) || seed.split(' ').length > MOST_WORDS_IN_CLAUSE ? SPECIFIC : NOUN;
+  return {
+    patterns: (LATIN_LANGUAGES.includes(language) && IN_LANGUAGE[language]) || english,
+    subject: seed,
+  };
 }
 
 /** Prefix and suffix variations that read naturally, in the seed's own script. */

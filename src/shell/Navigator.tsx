@@ -16,6 +16,7 @@ import { TrackerAddScreen } from '@/features/tracker/TrackerAddScreen';
 import { TrackerItemScreen } from '@/features/tracker/TrackerItemScreen';
 import { TrackerListScreen } from '@/features/tracker/TrackerListScreen';
 import type { StackParams, TabParams } from '@/navigation/routes';
+import { PINNED_TEXT } from '@/theme/measures';
 import { useReducedMotion } from '@/theme/useReducedMotion';
 import { usePalette } from '@/theme/useTheme';
 
@@ -102,7 +103,7 @@ export function Navigator(): ReactElement {
               <Type
                 voice="control"
                 color={focused ? 'ink' : 'softInk'}
-                maxFontSizeMultiplier={1.2}
+                {...PINNED_TEXT}
                 style={{ fontSize: 11, lineHeight: 15 }}
               >
                 {name}

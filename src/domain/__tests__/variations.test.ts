@@ -36,3 +36,9 @@ test('the chosen language settles what the script cannot', () => {
   expect(variationsOf('料理', 'zh-Hans')).toContain('料理 教程');
   expect(variationsOf('yoga', 'es')).toContain('yoga para principiantes');
 });
+
+test('a seed that names a kind of video gets no second kind, and no clause around it', () => {
+  const variations = variationsOf('python tutorial', 'en');
+  expect(variations).toContain('python tutorial for beginners');
+  expect(variations.filter((phrase) => /guide|review|worth it|get started/.test(phrase))).toEqual([]);
+});

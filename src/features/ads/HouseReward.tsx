@@ -41,8 +41,11 @@ export function HouseReward({ onEnd }: { onEnd(outcome: RewardOutcome): void }):
         style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom, backgroundColor: colors.page }}
       >
         <Pinned>
-          <Row spread>
-            <Type voice="measure">{`House ad · reward in ${LENGTH_SECONDS - elapsed} s`}</Type>
+          <Row>
+            <Type
+              voice="measure"
+              style={{ flex: 1 }}
+            >{`House ad · reward in ${LENGTH_SECONDS - elapsed} s`}</Type>
             <IconButton round testID="reward-close" icon="close" label="Close" onPress={close} />
           </Row>
           <Bar label="Watched" share={elapsed / LENGTH_SECONDS} />

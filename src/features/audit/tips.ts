@@ -36,7 +36,8 @@ function tipFor(metric: AuditMetric, uploads: readonly Upload[]): string {
       return `Videos with five or more tags: ${passing('tags')}. The Tag Generator can fill the gaps.`;
     case 'hashtags': {
       const without = countWhere(uploads, (upload) => hashtagCount(upload) === 0);
-      return `Videos with 1–5 hashtags: ${passing('hashtags')}. ${without > 0 ? `Add a few to the ${without} with none.` : 'Trim the rest to five.'}`;
+      const overloaded = countWhere(uploads, (upload) => hashtagCount(upload) > 5);
+      return `Videos with 1–5 hashtags: ${passing('hashtags')} (${without} with none, ${overloaded} with more). Three relevant ones are enough.`;
     }
     case 'engagement':
       return `Likes and comments come to ${((engagementRate(uploads) ?? 0) * 100).toFixed(1)}% of views, and ${FULL_ENGAGEMENT * 100}% scores full marks. Ask viewers one specific question.`;

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { FailurePlacard } from '@/components/failures';
@@ -20,7 +19,7 @@ interface Props extends ResultProps<'keywords'> {
 
 export function KeywordResult({ entry, alternatives }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
+
   useShortlistLoaded();
   const [openPhrase, setOpenPhrase] = useState<string | null>(null);
   const [showingIdeas, setShowingIdeas] = useState(false);
@@ -50,13 +49,13 @@ export function KeywordResult({ entry, alternatives }: Props): ReactElement {
       <RunList run={run} onOpen={setOpenPhrase} onMoreIdeas={showIdeas} />
       {seedRow && (
         <PhraseSheet
-          isOpen={isFocused && !!openRow}
+          isOpen={!!openRow}
           row={openRow ?? seedRow}
           scope={output}
           onClose={() => setOpenPhrase(null)}
         />
       )}
-      {isFocused && showingIdeas && <MoreIdeasSheet run={run} onClose={() => setShowingIdeas(false)} />}
+      {showingIdeas && <MoreIdeasSheet run={run} onClose={() => setShowingIdeas(false)} />}
     </>
   );
 }

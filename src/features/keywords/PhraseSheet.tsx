@@ -6,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Type } from '@/components/Type';
 import { useTakeAway } from '@/components/useTakeAway';
+import { seedInput } from '@/domain/inputs';
 import type { KeywordRow, SearchScope } from '@/domain/keywordRun';
 import { useMoves } from '@/navigation/hooks';
 import type { HandOffRoute } from '@/navigation/routes';
@@ -83,7 +84,7 @@ export function PhraseSheet({ row, scope, isOpen, onClose }: Props): ReactElemen
         <TextButton label="Titles" onPress={to('titles')} />
         <TextButton label="Description" onPress={to('description')} />
         <TextButton label="Copy" onPress={closingThen(() => copy(phrase))} />
-        {row.origin !== 'seed' && (
+        {row.origin !== 'seed' && seedInput.safeParse(phrase).success && (
           <ExploreButton phrase={phrase} onPress={closingThen(() => moves.handOff('keywords', phrase))} />
         )}
       </Row>

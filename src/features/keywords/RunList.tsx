@@ -1,6 +1,7 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
 
 import { Button } from '@/components/Button';
+
 import { Pinned } from '@/components/layout';
 import { ResultFrame } from '@/components/ResultFrame';
 import { Skeleton } from '@/components/Skeleton';
@@ -12,7 +13,7 @@ import type { OpenRun } from '@/store/slices/keywordRuns';
 import { type Scores, scoresOf } from './assessment';
 import { PhraseRow } from './PhraseRow';
 import { stopRun } from './runActions';
-import { ModelFailedNotice, RunProgress, UnfinishedNotice } from './RunStatus';
+import { ModelFailedNotice, RunProgress, UncoveredNotice, UnfinishedNotice } from './RunStatus';
 import { SortControl } from './SortControl';
 import { DEFAULT_SORT, sortRows } from './sorting';
 import { useSteadyOrder, useTouchHold } from './useSteadyOrder';
@@ -91,6 +92,7 @@ export const RunList = memo(function RunList({ run, onOpen, onMoreIdeas }: Props
       >
         {notices.isUnfinished && <UnfinishedNotice run={run} />}
         {notices.modelFailed && <ModelFailedNotice run={run} />}
+        {rows.some(({ problem }) => problem === 'notInSample') && <UncoveredNotice />}
         {!entry.sample && <Type voice="note">{ESTIMATES_NOTE}</Type>}
         {listed.map((row) => (
           <PhraseRow

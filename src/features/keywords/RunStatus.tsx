@@ -8,6 +8,7 @@ import { SearchesLeft } from '@/components/SearchesLeft';
 import { Type } from '@/components/Type';
 import type { FailureKind } from '@/domain/failure';
 import { type KeywordRun, needsScoring } from '@/domain/keywordRun';
+import { useMoves } from '@/navigation/hooks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { OpenRun } from '@/store/slices/keywordRuns';
 import { countWhere, isPresent } from '@/utils/collections';
@@ -74,5 +75,13 @@ export function ModelFailedNotice({ run: { entry } }: { run: OpenRun }): ReactEl
       message="The model failed or timed out, so these are only variations of your seed."
       actions={[retry]}
     />
+  );
+}
+
+export function UncoveredNotice(): ReactElement {
+  const moves = useMoves();
+  const addKey = { label: 'Add a key', onPress: () => moves.toTab('Settings') };
+  return (
+    <Notice message="Some phrases are not in the sample library, so they have no score." actions={[addKey]} />
   );
 }

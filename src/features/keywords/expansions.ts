@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { seedInput } from '@/domain/inputs';
+import { searchInput } from '@/domain/inputs';
 import type { Idea } from '@/domain/keywordRun';
 import { LANGUAGES, nameOf } from '@/domain/locales';
 import { phraseKey } from '@/domain/phrase';
@@ -65,7 +65,7 @@ export async function modelIdeas(
 
   const phrases = await cache.get({ key: ['model', model.id, prompt], schema: Phrases }, async () => {
     const answer = await model.complete(prompt, signal);
-    const cleaned = answer.map((item) => seedInput.safeParse(item).data).filter(isPresent);
+    const cleaned = answer.map((item) => searchInput.safeParse(item).data).filter(isPresent);
     const usable = distinct(from('model', cleaned), [seed], phraseKey);
     if (usable.length === 0) throw new ModelFailure('unreadable');
     return usable.map(({ phrase }) => phrase);

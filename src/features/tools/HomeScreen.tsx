@@ -10,9 +10,11 @@ import { Type } from '@/components/Type';
 import { useMoves } from '@/navigation/hooks';
 import { useAppSelector } from '@/store/hooks';
 import { selectSlotsInWords } from '@/store/selectors';
+import { useTextRoom } from '@/theme/useTextRoom';
 
 import { TOOLS } from './catalog';
 
+const ROOM_FOR_TWO_TILES = 280;
 const ALL = Object.values(TOOLS);
 
 function Caption({ name, blurb }: { name: string; blurb: string }): ReactElement {
@@ -26,6 +28,7 @@ function Caption({ name, blurb }: { name: string; blurb: string }): ReactElement
 
 export function HomeScreen(): ReactElement {
   const moves = useMoves();
+  const isOneColumn = useTextRoom() < ROOM_FOR_TWO_TILES;
   const slots = useAppSelector(selectSlotsInWords);
   return (
     <Screen root eyebrow="Video SEO Toolkit" title="Tools">
@@ -37,7 +40,7 @@ export function HomeScreen(): ReactElement {
               key={id}
               testID={`open-${id}`}
               aria-label={`${name}. ${blurb}`}
-              style={styles.tile}
+              style={[styles.tile, isOneColumn && styles.wholeWidth]}
               onPress={() => moves.open(id)}
             >
               <IconTile name={icon} />
@@ -67,5 +70,6 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   tile: { flexGrow: 1, flexBasis: '45%', justifyContent: 'flex-start', gap: 8 },
+  wholeWidth: { flexBasis: '100%' },
   caption: { flexShrink: 1 },
 });

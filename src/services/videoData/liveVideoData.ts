@@ -24,7 +24,12 @@ const searchEntry = ({ phrase, locale, pageToken = '' }: SearchQuery): Cacheable
 
 /** Ids asked for in the same moment share requests of up to 50. */
 function pooled<T>(request: (ids: readonly string[]) => Promise<T[]>): DataLoader<string, T> {
-  return new DataLoader(request, { cache: false, maxBatchSize: PAGE_SIZE });
+  return new DataLoader(request, {
+    cache: false,
+    maxBatchSize: PAGE_SIZE,
+    // The default moment differs between a phone, a browser and Node.
+    batchScheduleFn: (send) => setTimeout(send, 0),
+  });
 }
 
 /** YouTube's API behind the cache, the request pools and the day's allowance. */
