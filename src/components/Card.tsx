@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { GAP, RADIUS, UNPOSITIONED } from '@/theme/measures';
@@ -20,12 +20,26 @@ interface RowProps extends TouchableProps {
   /** Controls of its own, kept outside the row's button so that screen readers reach them. */
   actions?: ReactElement;
   featured?: boolean;
+  /** Holds the row's height even if a sentence in it wraps onto another line. */
+  keepsHeight?: boolean;
 }
 
-export function CardRow({ actions, featured, testID, ...rest }: RowProps): ReactElement {
+export function CardRow({ actions, featured, keepsHeight, testID, ...rest }: RowProps): ReactElement {
   const styles = useStyles();
+  const [height, setHeight] = useState<number>();
   return (
-    <View testID={testID} style={[styles.card, styles.row, featured && styles.featured]}>
+    <View
+      testID={testID}
+      onLayout={
+        keepsHeight === undefined ? undefined : ({ nativeEvent }) => setHeight(nativeEvent.layout.height)
+      }
+      style={[
+        styles.card,
+        styles.row,
+        featured && styles.featured,
+        keepsHeight && { height, overflow: 'hidden' },
+      ]}
+    >
       <Touchable
         {...rest}
         style={[styles.padded, styles.row, styles.main, actions && styles.beforeActions]}

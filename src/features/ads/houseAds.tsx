@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 
 import { Card } from '@/components/Card';
 import { Type } from '@/components/Type';
@@ -9,7 +9,7 @@ import { SEO_TIPS } from './tips';
 
 type Finish = (outcome: RewardOutcome) => void;
 
-function Banner(): ReactElement {
+const Banner = memo(function Banner(): ReactElement {
   const [tip] = useState(() => SEO_TIPS[Math.floor(Math.random() * SEO_TIPS.length)]);
   return (
     <Card testID="ad-banner" style={{ gap: 2, borderStyle: 'dashed', backgroundColor: 'transparent' }}>
@@ -17,7 +17,7 @@ function Banner(): ReactElement {
       <Type voice="note">{tip}</Type>
     </Card>
   );
-}
+});
 
 /** Ads with no vendor: the app's own tips. Given an `outcome`, every reward ends that way at once. */
 export function createHouseAds(outcome?: RewardOutcome): Ads {

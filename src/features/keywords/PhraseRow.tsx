@@ -12,7 +12,7 @@ import { type Scores, scoresOf } from './assessment';
 import { ScoreRing } from './ScoreRing';
 import { bandOf } from './scoring';
 import { StarButton } from './StarButton';
-import { SteadyHeight } from './SteadyHeight';
+
 import { BAND_COLORS, figuresInWords, gradeOf, ORIGINS, sentenceFor } from './wording';
 
 interface Props {
@@ -58,7 +58,7 @@ export const PhraseRow = memo(function PhraseRow({
   locale,
   testID,
   isScoring,
-  keepsHeight = false,
+  keepsHeight,
   footnote,
   onOpen,
 }: Props) {
@@ -69,24 +69,23 @@ export const PhraseRow = memo(function PhraseRow({
   const sentence = isScoring && !scores ? 'Looking at its top videos' : sentenceFor(row, scores);
   const origin = footnote ?? ORIGINS[row.origin];
   return (
-    <SteadyHeight locked={keepsHeight}>
-      <CardRow
-        testID={testID}
-        featured={testID === 'keyword-seed'}
-        aria-label={`${row.phrase}. ${figuresInWords(scores)}. ${sentence}. ${origin}`}
-        onPress={() => onOpen(row.phrase)}
-        actions={<StarButton row={row} scope={{ source, locale }} />}
-      >
-        <ScoreRing scores={scores} />
-        <Column fill gap={1}>
-          <Type voice="name" testID="keyword-phrase">
-            {row.phrase}
-          </Type>
-          <Figures scores={scores} isScoring={isScoring} />
-          <Type voice="note">{sentence}</Type>
-          <Type voice="measure">{dotted(scores && gradeOf(scores.opportunity).word, origin)}</Type>
-        </Column>
-      </CardRow>
-    </SteadyHeight>
+    <CardRow
+      keepsHeight={keepsHeight}
+      testID={testID}
+      featured={testID === 'keyword-seed'}
+      aria-label={`${row.phrase}. ${figuresInWords(scores)}. ${sentence}. ${origin}`}
+      onPress={() => onOpen(row.phrase)}
+      actions={<StarButton row={row} scope={{ source, locale }} />}
+    >
+      <ScoreRing scores={scores} />
+      <Column fill gap={1}>
+        <Type voice="name" testID="keyword-phrase">
+          {row.phrase}
+        </Type>
+        <Figures scores={scores} isScoring={isScoring} />
+        <Type voice="note">{sentence}</Type>
+        <Type voice="measure">{dotted(scores && gradeOf(scores.opportunity).word, origin)}</Type>
+      </Column>
+    </CardRow>
   );
 });
