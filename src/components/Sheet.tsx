@@ -22,8 +22,8 @@ import { Type } from './Type';
 
 const RISE = 48;
 const DRAG_TO_CLOSE = 90;
-/** The second tap of a double tap lands on the backdrop, and must not close what the first one opened. */
-const BACKDROP_DELAY_MS = 350;
+/** The second tap of a double tap lands on the sheet or its backdrop, and must neither act nor close it. */
+const SHIELD_MS = 300;
 
 interface Props {
   title: string;
@@ -80,7 +80,12 @@ function Panel({
   const reducedMotion = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(reducedMotion ? 0 : RISE));
   const [hasBody, setHasBody] = useState(bodyHeight === undefined);
-  const [openedAt] = useState(() => performance.now());
+  const [isShielded, setShielded] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setShielded(false), SHIELD_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     // After the first frame, so that the tap is answered before the heavy work.
@@ -106,12 +111,7 @@ function Panel({
 
   return (
     <>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={StyleSheet.absoluteFill}
-        onPress={() => performance.now() - openedAt > BACKDROP_DELAY_MS && onClose()}
-      />
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       <Animated.View
         style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: offset }] }]}
       >
@@ -140,6 +140,7 @@ function Panel({
           </Pinned>
         )}
       </Animated.View>
+      {isShielded && <View style={StyleSheet.absoluteFill} />}
     </>
   );
 }
