@@ -78,6 +78,45 @@ test('rows sort, reverse and copy', async ({ app }) => {
   expect((await app.clipboard()).split('\n')).toEqual(await app.column('phrase').allTextContents());
 });
 
+test('a sort starts from the top, and leaves every row drawn', async ({ app }) => {
+  await app.open('/keywords');
+  await app.enter('home workout');
+  await expectScored(app);
+  await app.id('keyword-row').last().scrollIntoViewIfNeeded();
+  await app.tap('sort-volume');
+  await expect(app.id('keyword-row').first()).toBeInViewport({ ratio: 1 });
+  await expect(app.id('keyword-row').getByTestId('star').filter({ visible: true })).toHaveCount(30);
+});
+
+test('a sheet holds the keyboard while it is open, and gives it back', async ({ app, page }) => {
+  await app.open('/keywords', { settings: { phraseCount: 10 } });
+  await app.enter('home workout');
+  await expectScored(app, 10);
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toHaveCount(0);
+
+  for (const place of [3, 7]) {
+    const row = app.id('keyword-row').nth(place);
+    await row.getByRole('button').first().press('Enter');
+    await expect(sheet).toHaveAccessibleName(await row.getByTestId('keyword-phrase').innerText());
+    await expect(sheet.locator(':focus')).toHaveCount(1);
+    await page.keyboard.press('Tab');
+    await expect(sheet.locator(':focus')).toHaveAttribute('aria-label', /^Shortlist|^Close/);
+    await page.keyboard.press('Escape');
+    await expect(sheet).toHaveCount(0);
+    await expect(row.getByRole('button').first()).toBeFocused();
+  }
+});
+
+test('Escape steps back from a picker, and then closes its sheet', async ({ app, page }) => {
+  await app.open('/keywords');
+  await app.tap('options', 'option-region');
+  await page.getByLabel('Find a region').press('Escape');
+  await expect(page.getByRole('dialog')).toHaveAccessibleName('Options');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a link fills a tool but spends nothing', async ({ app, api }) => {
   for (const path of ['/keywords', '/tags']) {
     await app.open(`${path}?q=home%20workout&ticket=guess`);

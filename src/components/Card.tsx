@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { GAP, RADIUS, UNPOSITIONED } from '@/theme/measures';
@@ -26,13 +26,17 @@ interface RowProps extends TouchableProps {
 
 export function CardRow({ actions, featured, keepsHeight, testID, ...rest }: RowProps): ReactElement {
   const styles = useStyles();
+  const card = useRef<View>(null);
   const [height, setHeight] = useState<number>();
+  useLayoutEffect(() => {
+    if (!keepsHeight) return;
+    card.current?.measure((_x, _y, _width, measured) => setHeight(measured));
+    return () => setHeight(undefined);
+  }, [keepsHeight]);
   return (
     <View
+      ref={card}
       testID={testID}
-      onLayout={
-        keepsHeight === undefined ? undefined : ({ nativeEvent }) => setHeight(nativeEvent.layout.height)
-      }
       style={[
         styles.card,
         styles.row,

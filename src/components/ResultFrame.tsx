@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { type ComponentProps, memo, type ReactElement, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Author } from '@/domain/history';
 import { useServices } from '@/store/hooks';
@@ -26,6 +26,39 @@ export function SampleNotice(): ReactElement {
   return <Notice message="Sample data: invented videos and channels, not from YouTube." />;
 }
 
+interface ButtonsProps {
+  /** They share their row with a button of the tool's own. */
+  isSecondary: boolean;
+  disabled: boolean;
+  onCopy(): void;
+  onShare(): void;
+}
+
+const CopyAndShare = memo(function CopyAndShare({ isSecondary, disabled, onCopy, onShare }: ButtonsProps) {
+  const isTight = useTextRoom() < ROOM_FOR_THREE_LABELS && isSecondary;
+  const both = { grow: !isTight, iconOnly: isTight, disabled };
+  return (
+    <>
+      <Button
+        {...both}
+        testID="copy"
+        kind={isSecondary ? 'secondary' : 'primary'}
+        icon="copy-outline"
+        label="Copy"
+        onPress={onCopy}
+      />
+      <Button
+        {...both}
+        testID="share"
+        kind="secondary"
+        icon="share-outline"
+        label="Share"
+        onPress={onShare}
+      />
+    </>
+  );
+});
+
 interface Props {
   sample: boolean;
   /** Ready to paste. */
@@ -37,7 +70,7 @@ interface Props {
   /** Says whose data this is. Shown under live results. */
   credit?: string;
   extraButton?: ReactNode;
-  scrollProps?: ScrollViewProps;
+  scrollProps?: ComponentProps<typeof Page>;
   children: ReactNode;
 }
 
@@ -46,8 +79,8 @@ export function ResultFrame(props: Props): ReactElement {
   const { sample, copyText, shareText, refusal, credit, extraButton, scrollProps, children } = props;
   const { Banner } = useServices().ads;
   const { copy, share } = useTakeAway(sample);
-  const isTight = useTextRoom() < ROOM_FOR_THREE_LABELS && !!extraButton;
-  const disabled = !!refusal || copyText === '';
+  const onCopy = useLatestCallback(() => copy(copyText));
+  const onShare = useLatestCallback(() => share(shareText?.() ?? copyText));
   return (
     <>
       <Page {...scrollProps}>
@@ -64,25 +97,11 @@ export function ResultFrame(props: Props): ReactElement {
         {!!refusal && <ErrorText>{refusal}</ErrorText>}
         <Row wrap gap={8}>
           {extraButton}
-          <Button
-            grow={!isTight}
-            iconOnly={isTight}
-            testID="copy"
-            kind={extraButton ? 'secondary' : 'primary'}
-            icon="copy-outline"
-            label="Copy"
-            disabled={disabled}
-            onPress={() => copy(copyText)}
-          />
-          <Button
-            grow={!isTight}
-            iconOnly={isTight}
-            testID="share"
-            kind="secondary"
-            icon="share-outline"
-            label="Share"
-            disabled={disabled}
-            onPress={() => share(shareText?.() ?? copyText)}
+          <CopyAndShare
+            isSecondary={!!extraButton}
+            disabled={!!refusal || copyText === ''}
+            onCopy={onCopy}
+            onShare={onShare}
           />
         </Row>
       </Pinned>

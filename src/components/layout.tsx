@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, RefAttributes } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { GAP, GUTTER, UNPOSITIONED } from '@/theme/measures';
@@ -27,7 +27,10 @@ export function Pinned({ style, ...rest }: Props): ReactElement {
   return <Column {...rest} style={[styles.pinned, style]} />;
 }
 
-export function Page({ gap = GAP, ...rest }: ScrollViewProps & Pick<Props, 'gap'>): ReactElement {
+export function Page({
+  gap = GAP,
+  ...rest
+}: ScrollViewProps & RefAttributes<ScrollView> & Pick<Props, 'gap'>): ReactElement {
   return (
     <ScrollView
       tabIndex={0}

@@ -19,7 +19,6 @@ interface Props extends ResultProps<'keywords'> {
 
 export function KeywordResult({ entry, alternatives }: Props): ReactElement {
   const dispatch = useAppDispatch();
-
   useShortlistLoaded();
   const [openPhrase, setOpenPhrase] = useState<string | null>(null);
   const [showingIdeas, setShowingIdeas] = useState(false);

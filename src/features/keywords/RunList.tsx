@@ -1,10 +1,10 @@
-import { memo, type ReactElement, useMemo, useState } from 'react';
-
-import { Button } from '@/components/Button';
+import { memo, type ReactElement, useMemo, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Pinned } from '@/components/layout';
 import { ResultFrame } from '@/components/ResultFrame';
 import { Skeleton } from '@/components/Skeleton';
+import { SortedRows } from '@/components/SortedRows';
 import { Type } from '@/components/Type';
 import { type KeywordRow, needsScoring } from '@/domain/keywordRun';
 import { useAppSelector } from '@/store/hooks';
@@ -12,10 +12,10 @@ import type { OpenRun } from '@/store/slices/keywordRuns';
 
 import { type Scores, scoresOf } from './assessment';
 import { PhraseRow } from './PhraseRow';
-import { stopRun } from './runActions';
 import { ModelFailedNotice, RunProgress, UncoveredNotice, UnfinishedNotice } from './RunStatus';
 import { SortControl } from './SortControl';
-import { DEFAULT_SORT, sortRows } from './sorting';
+import { DEFAULT_SORT, type Sort, sortRows } from './sorting';
+import { StopOrMoreIdeas } from './StopOrMoreIdeas';
 import { useSteadyOrder, useTouchHold } from './useSteadyOrder';
 import { ESTIMATES_NOTE, figuresInWords } from './wording';
 
@@ -35,6 +35,11 @@ export const RunList = memo(function RunList({ run, onOpen, onMoreIdeas }: Props
   );
   const scoresFor = (row: KeywordRow): Scores | null => scores.get(row) ?? null;
   const [sort, setSort] = useState(DEFAULT_SORT);
+  const list = useRef<ScrollView>(null);
+  function sortFromTop(chosen: Sort): void {
+    list.current?.scrollTo({ y: 0, animated: false });
+    setSort(chosen);
+  }
 
   const isUnfinished = jobs === 0 && (!expanded || rows.some(needsScoring));
   const [isHeld, holdProps] = useTouchHold(jobs > 0 || isUnfinished || modelFailed);
@@ -54,58 +59,37 @@ export const RunList = memo(function RunList({ run, onOpen, onMoreIdeas }: Props
       ...listed.map((row) => `${row.phrase}: ${figuresInWords(scoresFor(row))}`),
     ].join('\n');
 
-  const canStop = jobs > 0 && (scoring.length > 0 || !expanded || modelFailed);
   return (
     <>
       <Pinned gap={4}>
         <RunProgress run={run} />
-        <SortControl sort={sort} onChange={setSort} />
+        <SortControl sort={sort} onChange={sortFromTop} />
       </Pinned>
       <ResultFrame
         sample={entry.sample}
         copyText={order.join('\n')}
         shareText={shareText}
-        scrollProps={holdProps}
-        extraButton={
-          canStop ? (
-            // With its own key, a press that began on Stop cannot end on More ideas.
-            <Button
-              key="stop"
-              grow
-              testID="stop"
-              kind="danger"
-              icon="stop-circle-outline"
-              label="Stop"
-              onPress={() => stopRun(entry)}
-            />
-          ) : (
-            <Button
-              grow
-              testID="more-ideas"
-              kind="secondary"
-              icon="bulb-outline"
-              label="More ideas"
-              onPress={onMoreIdeas}
-            />
-          )
-        }
+        scrollProps={{ ...holdProps, ref: list }}
+        extraButton={<StopOrMoreIdeas run={run} onMoreIdeas={onMoreIdeas} />}
       >
         {notices.isUnfinished && <UnfinishedNotice run={run} />}
         {notices.modelFailed && <ModelFailedNotice run={run} />}
         {rows.some(({ problem }) => problem === 'notInSample') && <UncoveredNotice />}
         {!entry.sample && <Type voice="note">{ESTIMATES_NOTE}</Type>}
-        {listed.map((row) => (
-          <PhraseRow
-            key={row.phrase}
-            testID={row.phrase === seed ? 'keyword-seed' : 'keyword-row'}
-            row={row}
-            source={source}
-            locale={locale}
-            isScoring={scoring.includes(row.phrase)}
-            keepsHeight={isHeld}
-            onOpen={onOpen}
-          />
-        ))}
+        <SortedRows order={JSON.stringify(sort)}>
+          {listed.map((row) => (
+            <PhraseRow
+              key={row.phrase}
+              testID={row.phrase === seed ? 'keyword-seed' : 'keyword-row'}
+              row={row}
+              source={source}
+              locale={locale}
+              isScoring={scoring.includes(row.phrase)}
+              keepsHeight={isHeld}
+              onOpen={onOpen}
+            />
+          ))}
+        </SortedRows>
         {jobs > 0 && !expanded && <Skeleton shape="rows" />}
       </ResultFrame>
     </>
