@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { FailureKind } from './failure';
+import { phraseKey } from './phrase';
 import { Count, DataSource, SearchLocale, Timestamp, Video } from './video';
 
 export const RankedVideo = Video.pick({
@@ -72,4 +73,16 @@ export function unscoredRow(idea: Idea): KeywordRow {
 
 export function needsScoring(row: KeywordRow): boolean {
   return row.problem === null ? row.evidence === null : row.problem !== 'notInSample';
+}
+
+export function hasPhrase({ rows }: KeywordRun, phrase: string): boolean {
+  return rows.some((row) => phraseKey(row.phrase) === phraseKey(phrase));
+}
+
+/** What completing a run has left to do. Both its stated cost and its work come from this. */
+export function workLeft(run: KeywordRun, retryModel: boolean): { phrases: string[]; expands: boolean } {
+  return {
+    phrases: run.rows.filter(needsScoring).map((row) => row.phrase),
+    expands: !run.expanded || (retryModel && run.modelFailed),
+  };
 }

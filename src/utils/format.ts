@@ -25,6 +25,11 @@ export function counted(count: number, one: string, many = `${one}s`): string {
   return `${groupedNumber(count)} ${count === 1 ? one : many}`;
 }
 
+export function compactCount(count: number, one: string): string {
+  const figure = compactNumber(count);
+  return `${figure} ${figure === '1' ? one : `${one}s`}`;
+}
+
 export function searchCount(count: number): string {
   return counted(count, 'search', 'searches');
 }

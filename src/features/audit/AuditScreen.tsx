@@ -17,7 +17,7 @@ import { useAppDispatch, useSelectorNow } from '@/store/hooks';
 import type { RootState } from '@/store/rootReducer';
 import { selectAuditCredits } from '@/store/selectors';
 import { auditCreditSpent } from '@/store/slices/quota';
-import { compactNumber, counted, dotted } from '@/utils/format';
+import { compactCount, counted, dotted } from '@/utils/format';
 
 import { auditChannel, findChannel } from './auditChannel';
 import { AuditResult } from './AuditResult';
@@ -80,7 +80,7 @@ export function AuditScreen({ tool }: ToolScreenProps): ReactElement {
       {guessed && guessedRef && (
         <ConfirmSheet
           title="Is this the channel?"
-          message={`${dotted(guessed.title, guessed.handle, guessed.subscribers !== null && `${compactNumber(guessed.subscribers)} subscribers`)}\n\nYouTube cannot look up a custom name, so this is the channel with the matching handle. No credit is used until you confirm.`}
+          message={`${dotted(guessed.title, guessed.handle, guessed.subscribers !== null && compactCount(guessed.subscribers, 'subscriber'))}\n\nYouTube cannot look up a custom name, so this is the channel with the matching handle. No credit is used until you confirm.`}
           confirm={{ label: 'Yes, audit it', onPress: () => run.start(guessedRef) }}
           onClose={guess.reset}
         />

@@ -10,7 +10,7 @@ import type { Evidence, RankedVideo } from '@/domain/keywordRun';
 import { watchUrl } from '@/domain/links';
 import { RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/useTheme';
-import { compactNumber, counted, dotted, shortAge } from '@/utils/format';
+import { compactCount, counted, dotted, shortAge } from '@/utils/format';
 
 import type { Scores } from './assessment';
 import { isWithinReach } from './opportunity';
@@ -27,9 +27,9 @@ interface Props {
 function TopVideo({ video, evidence, channelSize, sample }: Props & { video: RankedVideo }): ReactElement {
   const styles = useStyles();
   const facts = dotted(
-    video.views === null ? 'views hidden' : `${compactNumber(video.views)} views`,
+    video.views === null ? 'views hidden' : compactCount(video.views, 'view'),
     shortAge(video.publishedAt, evidence.measuredAt),
-    video.subscribers === null ? 'subs unknown' : `${compactNumber(video.subscribers)} subs`,
+    video.subscribers === null ? 'subs unknown' : compactCount(video.subscribers, 'sub'),
   );
   const content = (
     <Row>
@@ -67,7 +67,7 @@ function TopVideo({ video, evidence, channelSize, sample }: Props & { video: Ran
 function viewsInWords({ top }: Evidence): string {
   const average = meanViews(top);
   if (top.length === 0) return 'No videos were found';
-  return average === null ? 'View counts are hidden' : `${compactNumber(average)} average views`;
+  return average === null ? 'View counts are hidden' : compactCount(average, 'average view');
 }
 
 /** The figures in words, and the videos that they come from. */
@@ -99,7 +99,7 @@ export function EvidenceView(props: Props): ReactElement {
       </Row>
       {isSkewed(top) && (
         <Notice
-          message={`One video with ${compactNumber(knownViews(top)[0] ?? 0)} views skews the average, so volume overstates demand.`}
+          message={`One video with ${compactCount(knownViews(top)[0] ?? 0, 'view')} skews the average, so volume overstates demand.`}
         />
       )}
       {top.length > 0 && (

@@ -8,8 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
 import { Type } from '@/components/Type';
 import { firstMessage, seedInput } from '@/domain/inputs';
-import type { Idea } from '@/domain/keywordRun';
-import { phraseKey } from '@/domain/phrase';
+import { hasPhrase, type Idea } from '@/domain/keywordRun';
 import { useAppDispatch, useAppSelector, useSelectorNow } from '@/store/hooks';
 import { selectSearchesLeft } from '@/store/selectors';
 import type { OpenRun } from '@/store/slices/keywordRuns';
@@ -65,7 +64,7 @@ export function MoreIdeasSheet({ run, onClose }: { run: OpenRun; onClose(): void
   function addOwn(): void {
     const { data: phrase, error } = seedInput.safeParse(typed.text);
     if (error) return setTyped({ ...typed, error: firstMessage(error) });
-    if (rows.some((row) => phraseKey(row.phrase) === phraseKey(phrase))) {
+    if (hasPhrase(run.entry.output, phrase)) {
       return setTyped({ ...typed, error: 'That phrase is already in the list' });
     }
     choose({ phrase, origin: 'typed' });

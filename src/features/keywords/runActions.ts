@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { entryKey } from '@/domain/history';
-import { type Idea, type KeywordRun, needsScoring, scopedKey, unscoredRow } from '@/domain/keywordRun';
+import { hasPhrase, type Idea, scopedKey, unscoredRow, workLeft } from '@/domain/keywordRun';
 import { phraseKey } from '@/domain/phrase';
 import { CACHE_LIFETIME_MS } from '@/services/storage/cacheRows';
 import type { AppThunk } from '@/store/createApp';
@@ -74,9 +74,11 @@ function expand(job: Job): AppThunk<Promise<void>> {
   };
 }
 
-function offerMoreIdeas(job: Job): void {
-  const { seed, locale, rows, expanded, moreIdeas } = job.current();
-  if (!expanded || job.scorer.videosSeen.size === 0) return;
+async function offerMoreIdeas(job: Job): Promise<void> {
+  if (!job.current().expanded || job.scorer.videosSeen.size === 0) return;
+  // Mining two hundred videos takes a moment, so the last scores are drawn first.
+  await pause(DRAW_FIRST_MS);
+  const { seed, locale, rows, moreIdeas } = job.current();
   const found = videoIdeas(
     seed,
     locale.language,
@@ -85,9 +87,6 @@ function offerMoreIdeas(job: Job): void {
   );
   job.change({ moreIdeas: uniqueBy([...moreIdeas, ...found], (idea) => idea.phrase) });
 }
-
-export const missingPhrases = (run: KeywordRun): string[] =>
-  run.rows.filter(needsScoring).map((row) => row.phrase);
 
 /** Does whatever the run still lacks, and pays only for that. */
 export function completeRun(entry: RunEntry, { retryModel = false } = {}): AppThunk<Promise<void>> {
@@ -100,12 +99,9 @@ export function completeRun(entry: RunEntry, { retryModel = false } = {}): AppTh
       return Promise.all(unfinished).then(() => dispatch(completeRun(entry, { retryModel })));
     await dispatch(
       runJob(entry, async (job) => {
-        const run = job.current();
-        const needsExpansions = !run.expanded || (retryModel && run.modelFailed);
-        await Promise.all([job.score(missingPhrases(run)), needsExpansions && dispatch(expand(job))]);
-        // Mining two hundred videos takes a moment, so the last scores are drawn first.
-        if (job.scorer.videosSeen.size > 0) await pause(DRAW_FIRST_MS);
-        offerMoreIdeas(job);
+        const { phrases, expands } = workLeft(job.current(), retryModel);
+        await Promise.all([job.score(phrases), expands && dispatch(expand(job))]);
+        await offerMoreIdeas(job);
       }),
     );
   };
@@ -149,9 +145,9 @@ export function startRun(seed: string): AppThunk<Promise<StartedRun>> {
 
 export function addIdea(entry: RunEntry, idea: Idea): AppThunk<Promise<void>> {
   return runJob(entry, async (job) => {
-    const { rows } = job.current();
-    if (rows.some((row) => phraseKey(row.phrase) === phraseKey(idea.phrase))) return;
-    job.change({ rows: [...rows, unscoredRow(idea)] });
+    const run = job.current();
+    if (hasPhrase(run, idea.phrase)) return;
+    job.change({ rows: [...run.rows, unscoredRow(idea)] });
     await job.score([idea.phrase]);
   });
 }

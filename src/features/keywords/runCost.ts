@@ -1,21 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { seedInput } from '@/domain/inputs';
-import type { KeywordRun } from '@/domain/keywordRun';
+import { type KeywordRun, workLeft } from '@/domain/keywordRun';
 import type { AppThunk } from '@/store/createApp';
 import { useAppDispatch, useAppSelector, useNow } from '@/store/hooks';
 import { countWhere } from '@/utils/collections';
 
-import { findRecentRun, missingPhrases } from './runActions';
+import { findRecentRun } from './runActions';
 
 /** The most searches that completing a run can take. */
 function costToComplete(run: KeywordRun, { retryModel = false } = {}): AppThunk<Promise<number>> {
   return async (_dispatch, getState, { videoData }) => {
     if (run.source === 'sample') return 0;
+    const { phrases, expands } = workLeft(run, retryModel);
     const free = await Promise.all(
-      missingPhrases(run).map((phrase) => videoData.live.isFree({ phrase, locale: run.locale })),
+      phrases.map((phrase) => videoData.live.isFree({ phrase, locale: run.locale })),
     );
-    const expands = !run.expanded || (retryModel && run.modelFailed);
     return countWhere(free, (isFree) => !isFree) + (expands ? getState().settings.phraseCount : 0);
   };
 }
@@ -48,7 +48,7 @@ export function useSeedCost(typed: string): number {
 export function useCompletionCost(run: KeywordRun): number | undefined {
   const dispatch = useAppDispatch();
   return useQuery({
-    queryKey: ['completionCost', run.source, run.locale, run.expanded, missingPhrases(run), useNow()],
+    queryKey: ['completionCost', run.source, run.locale, workLeft(run, false), useNow()],
     queryFn: () => dispatch(costToComplete(run)),
     gcTime: 0,
   }).data;

@@ -1,6 +1,6 @@
 import type { Evidence } from '@/domain/keywordRun';
 import { countWhere } from '@/utils/collections';
-import { compactNumber, counted } from '@/utils/format';
+import { compactCount, counted } from '@/utils/format';
 
 import { isWithinReach, ON_TOPIC, type Opening, OPENINGS, openingsOf, type Opportunity } from './opportunity';
 
@@ -48,7 +48,7 @@ export function verdictOf(evidence: Evidence, opportunity: Opportunity, channelS
   if (places < 3) return `Only ${counted(places, 'video')} found: too few to show demand`;
   if (score === null) return 'The top videos hide their view counts';
   if (demand < WEAK_DEMAND && demand < fit)
-    return `Little demand: a typical top video has ${compactNumber(medianViews)} views`;
+    return `Little demand: a typical top video has ${compactCount(medianViews, 'view')}`;
   if (fit < WEAK_FIT) return `The top ${places} only partly match this phrase`;
   return aboutRoom(evidence, room, channelSize);
 }

@@ -1,4 +1,4 @@
-import { compactNumber, shortAge } from '../format';
+import { compactCount, compactNumber, shortAge } from '../format';
 
 test.each([
   [0, '0'],
@@ -8,6 +8,15 @@ test.each([
   [999_600, '1M'],
   [1_250_000_000, '1.3B'],
 ])('%i is %s', (value, text) => expect(compactNumber(value)).toBe(text));
+
+test('only a count that reads as one is singular', () => {
+  expect([0, 1, 1.2, 1000].map((count) => compactCount(count, 'sub'))).toEqual([
+    '0 subs',
+    '1 sub',
+    '1 sub',
+    '1K subs',
+  ]);
+});
 
 test.each([
   ['2027-01-03', '3d'],
