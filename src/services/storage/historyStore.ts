@@ -1,6 +1,5 @@
 import { EntryHeading, entryKey, HistoryEntry } from '@/domain/history';
 import { fold } from '@/utils/text';
-
 import { pause } from '@/utils/time';
 
 import { type RowStore, valueOf } from './rowStore';
@@ -104,9 +103,9 @@ export class HistoryStore {
       const entry = apply(stored);
       if (entry) this.enlist(EntryHeading.parse(entry));
       else this.items.delete(key);
+      this.announce();
       return entry;
     });
-    this.announce();
   }
 
   private enlist(heading: EntryHeading): void {

@@ -142,6 +142,34 @@ test('a row that failed to load once takes later changes on top of what it held'
   });
 });
 
+test.each([
+  ['the next save', (app) => app.services.history.save(tagsEntry(4))],
+  ['a return to the app', (app) => app.services.reload()],
+  ['"Save again"', (app) => app.services.rows.retryUnsaved()],
+])('changes made while nothing can be read are saved, in order, at %s', async (_when, recover) => {
+  const app = await filledApp();
+  app.storage.unreadable = () => true;
+  [5, 9].forEach((alertThreshold) => app.dispatch(settingsChanged({ alertThreshold })));
+  app.dispatch(itemTracked(trackedItem([7], { slot: 2 })));
+  await app.services.history.save(tagsEntry(3));
+  expect(troubles(app).unsaved).toBe('shown');
+
+  app.storage.unreadable = () => false;
+  await recover(app);
+  const { state, history } = await reopen(app.storage);
+  expect(state).toMatchObject({ settings: { alertThreshold: 9 }, tracker: { 'live/2': { lastRank: 7 } } });
+  expect([history.some(({ id }) => id === 'entry-3'), troubles(app).unsaved]).toEqual([true, 'dismissed']);
+});
+
+test('a damaged History entry can be deleted, and Clear all takes its copy too', async () => {
+  const key = entryKey(tagsEntry(1));
+  const app = await reopen(new AndroidStorage([[`history/${key}`, row({ ...tagsEntry(1), output: 0 })]]));
+  await app.services.history.remove(key);
+  expect([...app.storage.rows.keys()]).toEqual([`damaged/history/${key}`]);
+  await app.services.history.clear();
+  expect(app.storage.rows.size).toBe(0);
+});
+
 test('dying between any two writes loses nothing that was saved, and damages nothing', async () => {
   const api = await testApi();
   const filled = await filledApp();
