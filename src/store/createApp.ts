@@ -49,6 +49,8 @@ export interface Services extends Pick<Surroundings, 'env' | 'notifier' | 'ads'>
   cacheRows: CacheRows;
   secrets: Secrets;
   videoData: Record<DataSource, VideoData> & { sample: SampleVideoData };
+  /** The one in Settings, else the build's, else empty. */
+  dataKey(): string;
   /** The one in Settings, else the build's, else null. */
   modelSettings(): ModelSettings | null;
   textModel(): TextModel | null;
@@ -112,6 +114,7 @@ export async function createApp({
         return liveData();
       },
     },
+    dataKey: getKey,
     modelSettings: () => store.getState().settings.model ?? buildModel,
     textModel() {
       // The creator's key goes only to the server that they entered with it.

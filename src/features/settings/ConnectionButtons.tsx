@@ -48,6 +48,8 @@ export function ConnectionButtons<Typed extends FieldValues, Values>({
       label={label}
       testID={`${step}-${what.replace(' ', '-')}`}
       busy={isPending && variables === step}
+      // A test saves when it passes, which would undo a Save or Remove made meanwhile.
+      disabled={isPending && variables !== step}
       onPress={() => mutate(step)}
     />
   );

@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { type ReactElement, useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
@@ -8,7 +8,7 @@ import { SectionLabel, Type } from '@/components/Type';
 import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
 
 import { ConnectionButtons } from './ConnectionButtons';
-import { type ModelConnection, ModelForm, saveModel, testModel } from './connections';
+import { isSameServer, type ModelConnection, ModelForm, saveModel, testModel } from './connections';
 
 export function ModelCard(): ReactElement {
   const dispatch = useAppDispatch();
@@ -21,6 +21,14 @@ export function ModelCard(): ReactElement {
     key: secrets.get('modelKey'),
   });
   const form = useForm({ resolver: standardSchemaResolver(ModelForm), defaultValues: inUse() });
+
+  // The saved key is masked and easy to overlook, so it leaves the form while the address is another server's.
+  const isSavedServer = isSameServer(useWatch({ control: form.control, name: 'url' }), modelSettings()?.url);
+  useEffect(() => {
+    const saved = secrets.get('modelKey');
+    if (form.getValues('key') === (isSavedServer ? '' : saved))
+      form.setValue('key', isSavedServer ? saved : '');
+  }, [form, secrets, isSavedServer]);
 
   async function store(connection: ModelConnection | null): Promise<void> {
     await dispatch(saveModel(connection));

@@ -6,8 +6,9 @@ import { isSafeAddress, parseModelAddress } from '@/domain/serverAddress';
 import { createChatModel } from '@/services/textModel/chatModel';
 import { createYouTubeRequests } from '@/services/videoData/youtubeRequests';
 import type { AppThunk } from '@/store/createApp';
-import { refusalForgotten } from '@/store/slices/searches';
-import { settingsChanged } from '@/store/slices/settings';
+import { tallyRestarted } from '@/store/slices/searches';
+import { settingsChanged, settingsSlice } from '@/store/slices/settings';
+import { parseUrl } from '@/utils/parse';
 import { tidy } from '@/utils/text';
 
 const ANY_VIDEO_ID = '00000000000';
@@ -49,9 +50,11 @@ export function testDataKey(key: string): AppThunk<Promise<void>> {
 
 /** An empty key removes it. */
 export function saveDataKey(key: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { secrets, reload }) => {
+  return async (dispatch, _getState, { secrets, dataKey, reload }) => {
+    const before = dataKey();
     await secrets.set('dataKey', key);
-    dispatch(refusalForgotten());
+    // Another key may belong to another project, with a day's searches of its own.
+    if (dataKey() && dataKey() !== before) dispatch(tallyRestarted());
     await reload();
   };
 }
@@ -60,9 +63,17 @@ export async function testModel({ key, ...model }: ModelConnection): Promise<voi
   await createChatModel(model, key).complete('List three colours.');
 }
 
+export function isSameServer(address: string | undefined, other: string | undefined): boolean {
+  const originOf = (typed = ''): string | undefined => parseUrl(parseModelAddress(typed) ?? '')?.origin;
+  return originOf(address) === originOf(other);
+}
+
+/** Wherever this fails or is cut off, no key is left beside the address of another server. */
 export function saveModel(connection: ModelConnection | null): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { secrets }) => {
-    await secrets.set('modelKey', connection?.key ?? '');
+  return async (dispatch, getState, { secrets, rows }) => {
+    if (!isSameServer(connection?.url, getState().settings.model?.url)) await secrets.set('modelKey', '');
     dispatch(settingsChanged({ model: connection && { url: connection.url, name: connection.name } }));
+    if (!(await rows.isSaved(settingsSlice.name))) throw new Error('The address was not saved');
+    await secrets.set('modelKey', connection?.key ?? '');
   };
 }

@@ -16,10 +16,8 @@ export const searchesSlice = createSlice({
       tally.used = Math.max(0, tally.used - 1);
       tally.refused ||= payload.refused;
     },
-    refusalForgotten(tally) {
-      tally.refused = false;
-    },
+    tallyRestarted: () => initialState,
   },
 });
 
-export const { searchSent, searchFailed, refusalForgotten } = searchesSlice.actions;
+export const { searchSent, searchFailed, tallyRestarted } = searchesSlice.actions;

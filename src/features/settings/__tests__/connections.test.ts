@@ -1,0 +1,28 @@
+import { DATA_KEY } from '@test/builders';
+import { testApi, testApp } from '@test/testApp';
+
+import { selectSearchesLeft } from '@/store/selectors';
+
+import { saveDataKey, saveModel } from '../connections';
+
+test.each([
+  ['the same key', DATA_KEY, 99],
+  ['no key', '', 99],
+  ['another key', 'another-key', 100],
+])('after one search, saving %s (%j) leaves %i', async (_which, key, left) => {
+  const app = await testApp({ api: await testApi() });
+  await app.services.videoData.live.search({ phrase: 'yoga', locale: { region: 'US', language: 'en' } });
+  await app.dispatch(saveDataKey(key));
+  expect(selectSearchesLeft(app.store.getState(), Date.now())).toBe(left);
+});
+
+test('a model’s key is not stored until its address is', async () => {
+  const app = await testApp();
+  await app.dispatch(saveModel({ url: 'https://one.invalid/v1', name: 'small', key: 'first' }));
+  expect(app.services.secrets.get('modelKey')).toBe('first');
+
+  app.storage.diesAfter = app.storage.writes;
+  const saving = app.dispatch(saveModel({ url: 'https://two.invalid/v1', name: 'small', key: 'second' }));
+  await expect(saving).rejects.toThrow('not saved');
+  expect(app.services.secrets.get('modelKey')).toBe('');
+});
