@@ -17,14 +17,20 @@ import {
 const MOST_TIPS = 3;
 const NEEDS_NO_TIP = 90;
 
+function spanInWords(days: number): string {
+  if (days >= 2) return counted(Math.round(days), 'day');
+  const hours = days * 24;
+  return hours >= 2 ? counted(Math.round(hours), 'hour') : counted(Math.round(hours * 60), 'minute');
+}
+
 function tipFor(metric: AuditMetric, uploads: readonly Upload[]): string {
   const passing = (test: keyof typeof UPLOAD_TESTS): string =>
     `${countWhere(uploads, UPLOAD_TESTS[test])} of ${uploads.length}`;
-  const days = (value: number): string => counted(Math.max(1, Math.round(value)), 'day');
+
   switch (metric) {
     case 'consistency': {
       const gaps = gapsInDays(uploads);
-      return `Uploads average ${days(mean(gaps))} apart, but the longest gap was ${days(Math.max(...gaps))}. Pick a rhythm that you can keep.`;
+      return `Uploads average ${spanInWords(mean(gaps))} apart, but the longest gap was ${spanInWords(Math.max(...gaps))}. Pick a rhythm that you can keep.`;
     }
     case 'titles': {
       const average = Math.round(mean(uploads.map(({ title }) => characterCount(title))));

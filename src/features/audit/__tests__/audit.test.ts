@@ -80,6 +80,15 @@ test("tips address the weakest metrics with the channel's numbers", () => {
   ]);
 });
 
+test.each([
+  [[0, 1, 11], '6 days apart, but the longest gap was 10 days'],
+  [[0, 1 / 24, 13 / 24 + 0.01], '7 hours apart, but the longest gap was 12 hours'],
+  [[0, 0.01, 0.06], '43 minutes apart, but the longest gap was 72 minutes'],
+])('uploads %j days ago are %s', (days, words) => {
+  const uploads = days.map((ago) => upload({ publishedAt: daysAgo(ago) }));
+  expect(tipsFor({ consistency: 0 }, uploads)).toEqual([expect.stringContaining(words)]);
+});
+
 test('an audit makes three requests and no search', async () => {
   const api = await testApi();
   const { output } = await (
