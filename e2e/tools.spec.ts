@@ -151,6 +151,28 @@ test('Settings tests a key and a model, and names what is wrong', async ({ app, 
   expect(api.count('search')).toBe(0);
 });
 
+test('a saved model key does not follow its address to another server', async ({ app, api }) => {
+  const model = { url: 'https://hosted.invalid/v1', name: 'small' };
+  await app.open('/settings', { settings: { model }, rows: { 'secret/modelKey': 'hosted-key' } });
+  await app.id('model-url').fill(api.origin);
+  await expect(app.id('model-key')).toHaveValue('');
+  await app.id('model-url').fill('hosted.invalid/v2');
+  await expect(app.id('model-key')).toHaveValue('hosted-key');
+
+  await app.id('model-url').fill(api.origin);
+  await app.tap('test-model');
+  await expect(app.text('The model works, and is saved.')).toBeVisible();
+  expect(JSON.stringify(api.log)).not.toContain('hosted-key');
+});
+
+test('the Tracker says why its daily checks failed', async ({ app }) => {
+  const rows = { 'tracker/live/0': row(trackedItem([9], {}, 30)) };
+  await app.open('/tracker', { key: 'invalid', rows });
+  await expect(app.text('1 daily check failed')).toBeVisible();
+  await expect(app.text('Your YouTube data key is not valid')).toBeVisible();
+  await expect(app.id('tracker-rank')).toHaveText('#9');
+});
+
 test('a refused key says so and leads to Settings', async ({ app }) => {
   await app.open('/tags', { key: 'invalid' });
   await app.enter('yoga');

@@ -18,7 +18,7 @@
         display: flex;
       }
       /* For SortedRows: six rows fill a window this tall. */
-      @media (max-height: 980px) {
+      @media (max-height: 960px) {
         [data-reordering='true'] > :nth-child(n + 7) > * {
           display: none;
         }

@@ -77,6 +77,11 @@ export const FAILURES: Record<FailureKind, Wording> = {
   unexpected: { message: 'Something went wrong in the app. Try again', brief: 'Something went wrong' },
 };
 
+/** Whether it can strike one request alone. Any other failure would strike the next too. */
+export function isPassing(kind: FailureKind): boolean {
+  return ['busy', 'refused', 'unreadable', 'unexpected'].includes(kind);
+}
+
 /** Holds only its kind: a transport error carries the request, and so the key. */
 export class Failure extends Error {
   constructor(readonly kind: FailureKind) {

@@ -1,4 +1,4 @@
-import { Failure, type FailureKind, failureKindOf } from '@/domain/failure';
+import { Failure, type FailureKind, failureKindOf, isPassing } from '@/domain/failure';
 import type { KeywordRow } from '@/domain/keywordRun';
 import type { SearchLocale, SearchPage, Video } from '@/domain/video';
 import { MAX_SEARCHES_IN_FLIGHT } from '@/services/videoData/liveVideoData';
@@ -13,8 +13,6 @@ const FIRST_BATCH = 2;
 const FULL_BATCH = PAGE_SIZE / TOP_PLACES;
 /** So that one search that hangs does not hold back those that have answered. */
 const LONGEST_LULL_MS = 2000;
-/** These can strike one phrase alone. Any other failure would strike the rest too. */
-const PASSING: readonly FailureKind[] = ['busy', 'refused', 'unreadable', 'unexpected'];
 
 export type Outcome = Omit<KeywordRow, 'origin'>;
 
@@ -42,7 +40,6 @@ export class Scorer {
   private waiting: (() => Promise<Outcome>)[] = [];
   private readonly batches: Promise<void>[] = [];
   private lull?: ReturnType<typeof setTimeout>;
-
   private readonly stopped: Promise<unknown>;
 
   constructor(private readonly options: Options) {
@@ -139,7 +136,7 @@ export class Scorer {
   private note(error: unknown, isSearch = true): FailureKind {
     const kind = failureKindOf(error);
     if (isSearch) this.failuresInARow++;
-    if (!PASSING.includes(kind) || this.failuresInARow >= MAX_SEARCHES_IN_FLIGHT) this.haltedBy ??= kind;
+    if (!isPassing(kind) || this.failuresInARow >= MAX_SEARCHES_IN_FLIGHT) this.haltedBy ??= kind;
     return kind;
   }
 }

@@ -11,6 +11,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectSlotsInWords, selectTrackedItems } from '@/store/selectors';
 
 import { ItemSummary, RESULTS_VARY, spokenSummary } from './ItemSummary';
+import { OverdueNotice } from './OverdueNotice';
 
 export function TrackerListScreen(): ReactElement {
   const moves = useMoves();
@@ -26,6 +27,7 @@ export function TrackerListScreen(): ReactElement {
         <Type voice="measure">{slots}</Type>
       </Pinned>
       <Page>
+        <OverdueNotice />
         {items.map((item) => (
           <CardButton
             key={item.id}

@@ -32,7 +32,7 @@ export function trackVideo(request: TrackRequest): AppThunk<Promise<TrackedItem 
       // The video comes first, so that a wrong link costs no search.
       const video = await videoData[source].video(videoId);
       if (!video) throw new Failure('videoNotFound');
-      const finding = await scanRank(videoData[source], request);
+      const finding = await scanRank(videoData[source], request, 'first');
 
       const unchecked: TrackedItem = {
         ...request,

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { FailureKind } from '@/domain/failure';
 import type { DataSource } from '@/domain/video';
 import type { StorageTrouble } from '@/services/storage/rowStore';
 
@@ -7,9 +8,10 @@ interface Session {
   /** Live when there is a data key. */
   source: DataSource;
   troubles: Partial<Record<StorageTrouble, 'shown' | 'dismissed'>>;
+  dailyCheckFailure: FailureKind | null;
 }
 
-const initialState: Session = { source: 'sample', troubles: {} };
+const initialState: Session = { source: 'sample', troubles: {}, dailyCheckFailure: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -17,6 +19,9 @@ export const sessionSlice = createSlice({
   reducers: {
     sourceChanged(session, { payload }: PayloadAction<DataSource>) {
       session.source = payload;
+    },
+    dailyCheckFailureSet(session, { payload: failure }: PayloadAction<FailureKind | null>) {
+      session.dailyCheckFailure = failure;
     },
     troubleFound({ troubles }, { payload: trouble }: PayloadAction<StorageTrouble>) {
       // Every failed save is news; a row that will not load is met again at each read.
@@ -28,4 +33,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sourceChanged, troubleFound, troubleDismissed } = sessionSlice.actions;
+export const { sourceChanged, dailyCheckFailureSet, troubleFound, troubleDismissed } = sessionSlice.actions;

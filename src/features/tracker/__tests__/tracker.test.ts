@@ -31,7 +31,7 @@ const items = () => selectTrackedItems(app.store.getState());
 const ranks = () => items()[0].checks.map(({ rank }) => rank);
 
 describe('a scan', () => {
-  const scan = async () => (await scanRank(app.services.videoData.live, REQUEST)).rank;
+  const scan = async () => (await scanRank(app.services.videoData.live, REQUEST, 'first')).rank;
 
   test.each([
     [50, 50, 1],
@@ -136,6 +136,36 @@ describe('checking', () => {
     app.dispatch(itemTracked(trackedItem([9], { slot: 1, keyword: 'sourdough' }, 23)));
     await Promise.all([app.dispatch(runDailyChecks()), app.dispatch(runDailyChecks())]);
     expect([items().map((item) => item.lastRank), api.count('search')]).toEqual([[9, 3], 1]);
+  });
+
+  const trackThreeDue = () =>
+    [0, 1, 2].forEach((slot) =>
+      app.dispatch(itemTracked(trackedItem([20], { slot, videoId: `unranked00${slot}` }, 30))),
+    );
+
+  test('daily checks on one keyword share their searches', async () => {
+    trackThreeDue();
+    rankAt(101);
+    await app.dispatch(runDailyChecks());
+    expect([items().map((item) => item.lastRank), api.count('search')]).toEqual([[null, null, null], 2]);
+  });
+
+  test('a failure that would strike every daily check ends them, and is kept until they pass', async () => {
+    const failure = () => app.store.getState().session.dailyCheckFailure;
+    trackThreeDue();
+    api.intervene = () => REFUSALS.searchesSpent;
+    await app.dispatch(runDailyChecks());
+    expect([failure(), api.count('search')]).toEqual(['searchLimit', 1]);
+    api.intervene = () => undefined;
+    await app.dispatch(runDailyChecks());
+    expect(failure()).toBeNull();
+  });
+
+  test('"Check now" during the daily check takes its answer', async () => {
+    rankAt(12);
+    app.dispatch(itemTracked(trackedItem([20], {}, 30)));
+    await Promise.all([app.dispatch(runDailyChecks()), app.dispatch(checkNow('item-0'))]);
+    expect([ranks(), api.count('search')]).toEqual([[20, 12], 1]);
   });
 });
 
