@@ -5,6 +5,7 @@ import { shapeOf } from './topicShape';
 import { isFunctionWord, isUnspaced } from './words';
 
 const MAX_HASHTAG_LENGTH = 60;
+const CORE_WORDS = 3;
 
 /** A valid hashtag from any text, or null when nothing valid is left. */
 function toHashtag(text: string): string | null {
@@ -19,13 +20,15 @@ function toHashtag(text: string): string | null {
 function subjectWords(topic: string): string[] {
   const shape = shapeOf(topic);
   const words = (shape.kind === 'task' ? shape.action : topic).split(' ');
+  // Every word of a short name belongs to it: "los angeles", "call of duty".
+  if (shape.kind === 'noun' && words.length <= CORE_WORDS) return words;
   const meaningful = words.filter((word) => !isFunctionWord(word));
   return meaningful.length > 0 ? meaningful : words;
 }
 
 /** The topic as one hashtag's words: its first few that carry meaning. */
 export function topicCore(topic: string): string {
-  return subjectWords(topic).slice(0, 3).join(' ');
+  return subjectWords(topic).slice(0, CORE_WORDS).join(' ');
 }
 
 /** Hashtags that name the topic: the whole of it, then its longer words. */
@@ -35,7 +38,7 @@ export function topicHashtags(topic: string): string[] {
   return toHashtags([
     topicCore(topic),
     ...whole,
-    ...words.filter((word) => word.length > 3 || isUnspaced(word)).reverse(),
+    ...words.filter((word) => (word.length > 3 && !isFunctionWord(word)) || isUnspaced(word)).reverse(),
   ]);
 }
 

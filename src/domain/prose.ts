@@ -5,11 +5,22 @@ import { isFunctionWord, isUnspaced } from './words';
 const SMALL_WORD = /^(?:a|an|the|and|or|but|of|in|on|at|to|for|from|with|by|as|vs)$/;
 const APPLE_NAME = /^i(phone|pad|mac|pod)s?$/;
 
+/** "RTX" and "EC2": no vowel, or a digit. */
+const CODE_NAME = /^[B-DF-HJ-NP-TV-XZ]+$|\d/;
+
+/** A few short words in capitals, such as "GTA VI", are more likely names than Caps Lock. */
+function isShouted(text: string): boolean {
+  const isOrdinary = (word: string): boolean =>
+    !CODE_NAME.test(word) && (word.length > 3 || SMALL_WORD.test(word.toLowerCase()));
+  return text.length > 5 && text === text.toUpperCase() && text.split(' ').some(isOrdinary);
+}
+
 /** Undoes Caps Lock, and spells the few names that ordinary capitals would get wrong. Other capitals are the creator's. */
 export function inPlainCase(text: string): string {
-  const isShouted = text.length > 5 && text === text.toUpperCase();
-  return (isShouted ? lowerCase(text) : text)
+  const isAllCapitals = isShouted(text);
+  return text
     .split(' ')
+    .map((word) => (isAllCapitals && !CODE_NAME.test(word) ? lowerCase(word) : word))
     .map((word) => word.replace(APPLE_NAME, (name) => `i${capitalize(name.slice(1))}`).replace(/^i$/, 'I'))
     .join(' ');
 }

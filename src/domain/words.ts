@@ -14,6 +14,9 @@ const FUNCTION_WORDS = new Set(
     fur, im`),
 );
 
+/** In another language these link words, but they can be the subject: "vitamin e", "acrylic pour", "comic con". */
+const ALSO_SUBJECTS = new Set(listOf('e, o, y, con, fur, mit, pour'));
+
 export function isUnspaced(text: string): boolean {
   return UNSPACED.test(text);
 }
@@ -29,7 +32,11 @@ export function wordsOf(text: string): string[] {
 /** The words that carry meaning, stemmed so that "workouts" meets "workout". */
 export function termsOf(text: string): string[] {
   const words = wordsOf(text);
-  const meaningful = words.filter((word) => !FUNCTION_WORDS.has(word));
+  const endsInLetter = (word: string, place: number): boolean =>
+    word.length === 1 && place === words.length - 1;
+  const meaningful = words.filter(
+    (word, place) => !FUNCTION_WORDS.has(word) || ALSO_SUBJECTS.has(word) || endsInLetter(word, place),
+  );
   return [...new Set((meaningful.length > 0 ? meaningful : words).map(stemmer))];
 }
 

@@ -8,6 +8,9 @@ const groupsFor = (topic, answers = []) =>
 test.each([
   ['iPhone 17', '#iphone17', '#iphone17tips'],
   ['how to bake sourdough', '#bakesourdough', '#bakesourdoughtips'],
+  ['Los Angeles', '#losangeles', '#losangelestips'],
+  ['IT jobs', '#itjobs', '#itjobstips'],
+  ['what is python', '#python', '#pythontips'],
   ['C++', '#cpp', '#cpptips'],
   ['ラーメン', '#ラーメン', '#ラーメン初心者'],
 ])('templates for %j', (topic, trending, niche) => {
