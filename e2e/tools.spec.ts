@@ -28,6 +28,34 @@ test('generators say who wrote their text', async ({ app, api }) => {
   expect(await app.clipboard()).toMatch(/^#iphone17tips( #\w+){4,9}$/);
 });
 
+function holdModel(api) {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  api.intervene = () => held;
+  return () => release();
+}
+
+test('going back to an input that is still being answered shows its result', async ({ app, api }) => {
+  const release = holdModel(api);
+  await app.open('/titles', withModel(api));
+  for (const topic of ['home workout', 'yoga', 'home workout']) await app.enter(topic);
+  await expect.poll(() => api.count('model')).toBe(3);
+  release();
+  await expect(app.id('title-row')).toHaveCount(10);
+  await expectHistory(app, 1);
+});
+
+test('what is typed while a description is being written stays in the form', async ({ app, api, page }) => {
+  const release = holdModel(api);
+  await app.open('/description?q=yoga', withModel(api));
+  await app.tap('tool-run');
+  await expect(app.id('tool-run')).toBeDisabled();
+  await page.getByLabel('Social links').fill('example.com/me');
+  release();
+  await app.tap('tool-run', 'copy');
+  expect(await app.clipboard()).toContain('example.com/me');
+});
+
 test('a description flags its chapters, guards its text and copies whole', async ({ app, page }) => {
   await app.open('/description');
   await app.id('tool-input').fill('how to bake sourdough');

@@ -14,6 +14,11 @@ export interface ToolRun<Tool extends ToolId, Input> {
   failure?: FailureKind;
 }
 
+/** Its identity tells two runs on the same input apart. */
+interface Request<Input> {
+  input: Input;
+}
+
 /**
  * Runs a tool and saves its result to History. However often it is tapped, one result gives one entry
  * and one call of `onNewEntry`, and only the latest input's answer is used.
@@ -24,7 +29,7 @@ export function useToolRun<Tool extends ToolId, Input>(
 ): ToolRun<Tool, Input> {
   const dispatch = useAppDispatch();
   const { history } = useServices();
-  const underWay = useRef<string>(null);
+  const underWay = useRef<Request<Input>>(null);
   const latest = useRef<{ draft: string; entry: HistoryEntry }>(null);
 
   async function save(draft: Draft): Promise<HistoryEntry> {
@@ -39,10 +44,10 @@ export function useToolRun<Tool extends ToolId, Input>(
   }
 
   const { mutate, isPending, data, error } = useMutation({
-    async mutationFn(input: Input) {
-      const isLatest = (): boolean => underWay.current === JSON.stringify(input);
+    async mutationFn(request: Request<Input>) {
+      const isLatest = (): boolean => underWay.current === request;
       try {
-        const draft = await dispatch(produce(input));
+        const draft = await dispatch(produce(request.input));
         return isLatest() ? ((await save(draft)) as EntryOf<Tool>) : undefined;
       } finally {
         if (isLatest()) underWay.current = null;
@@ -51,9 +56,9 @@ export function useToolRun<Tool extends ToolId, Input>(
   });
 
   function start(input: Input): void {
-    if (underWay.current === JSON.stringify(input)) return;
-    underWay.current = JSON.stringify(input);
-    mutate(input);
+    if (underWay.current && JSON.stringify(underWay.current.input) === JSON.stringify(input)) return;
+    underWay.current = { input };
+    mutate(underWay.current);
   }
 
   return { start, pending: isPending, entry: data, failure: error ? failureKindOf(error) : undefined };

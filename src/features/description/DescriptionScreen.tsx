@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -22,18 +22,20 @@ import { generateDescription } from './generateDescription';
 
 export function DescriptionScreen({ tool }: ToolScreenProps): ReactElement {
   const run = useToolRun(generateDescription);
-  const [isEditing, setEditing] = useState(true);
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const [submitted, setSubmitted] = useState<string | null>(null);
+  const edit = (): void => setSubmitted(null);
+  const { control, handleSubmit, setValue, getValues, formState } = useForm({
     resolver: standardSchemaResolver(DescriptionForm),
     defaultValues: { topic: useToolParams().q ?? '', keywords: '', chapters: [], socials: '' },
   });
-  const result = isEditing ? undefined : run.entry;
+  // Whatever is typed while the model writes keeps the form on screen.
+  const result = JSON.stringify(useWatch({ control })) === submitted ? run.entry : undefined;
   const { keywords, chapters, socials } = formState.dirtyFields;
   const leaveQuestion = useLeaveGuard(!result && !!(keywords || chapters?.length || socials));
 
   const generate = handleSubmit((brief) => {
     Keyboard.dismiss();
-    setEditing(false);
+    setSubmitted(JSON.stringify(getValues()));
     run.start(brief);
   });
 
@@ -47,21 +49,13 @@ export function DescriptionScreen({ tool }: ToolScreenProps): ReactElement {
           icon="search-outline"
           label="Topic"
           placeholder="Your video’s topic"
-          onFocus={() => setEditing(true)}
+          onFocus={edit}
         />
       </Pinned>
       {result ? (
         <DescriptionResult
           entry={result}
-          editButton={
-            <Button
-              grow
-              kind="secondary"
-              icon="create-outline"
-              label="Edit"
-              onPress={() => setEditing(true)}
-            />
-          }
+          editButton={<Button grow kind="secondary" icon="create-outline" label="Edit" onPress={edit} />}
         />
       ) : (
         <>

@@ -36,16 +36,22 @@ function ExtractResult({ entry }: ResultProps<'extract'>): ReactElement {
   );
 }
 
-/** A pasted link loads by itself. A bare id waits for Enter, since any eleven letters look like one. */
+/** A bare id does not count, since any eleven letters look like one. */
+function linkedVideo(text: string): string | undefined {
+  return text.includes('/') ? videoLinkInput.safeParse(text).data : undefined;
+}
+
+/** A pasted link loads by itself. */
 function useLoadOnPaste(field: ToolField): ToolField {
   const load = useDebouncedCallback((text: string) => {
-    if (text.includes('/') && videoLinkInput.safeParse(text).success) field.submit(text);
+    if (linkedVideo(text)) field.submit(text);
   }, PASTE_PAUSE_MS);
   return {
     ...field,
     onChangeText(text) {
       field.onChangeText(text);
-      load(text);
+      // Loading closes the keyboard, so an edit that leaves the same video does not load it again.
+      if (load.isPending() || linkedVideo(text) !== linkedVideo(field.value)) load(text);
     },
     submit(text) {
       load.cancel();
