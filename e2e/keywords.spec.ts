@@ -137,6 +137,8 @@ test('a failed model gives scored variations and a retry', async ({ app, api }) 
   await expect(empty).toContainText('No videos were found');
   await expect(empty.getByTestId('keyword-volume')).toHaveText('0');
 
+  await app.tap('retry-model');
+  await expect(app.text(/failed or timed out again/)).toBeVisible();
   api.intervene = () => undefined;
   await app.tap('retry-model');
   await expect(app.text('From your model')).toHaveCount(30);
@@ -161,6 +163,27 @@ test('options are remembered, and a new size re-ranks with no request', async ({
   await page.keyboard.press('Escape');
   expect(Math.min(...(await numbersIn(app.column('opportunity'))))).toBeGreaterThan(Math.min(...before));
   expect(api.log).toHaveLength(requests);
+});
+
+test('the cost shows whenever the arrow would start a new run', async ({ app, page }) => {
+  await app.open('/keywords', { settings: { phraseCount: 10 } });
+  await app.enter('home workout');
+  await expectScored(app, 10);
+  await expect(app.id('run-cost')).toHaveCount(0);
+  await app.tap('options');
+  await page.getByRole('radio', { name: '20' }).click();
+  await app.button('Done').click();
+  await expect(app.id('run-cost')).toContainText('up to 20 searches');
+});
+
+test('a run stays on screen, with Stop, when its seed is cleared', async ({ app, api }) => {
+  api.intervene = ({ method }) => (method === 'search' ? new Promise(() => undefined) : undefined);
+  await app.open('/keywords', withModel(api));
+  await app.enter('home workout');
+  await expect(app.id('keyword-row')).toHaveCount(30);
+  await app.id('tool-input').clear();
+  await expect(app.id('run-cost')).toBeVisible();
+  await expect(app.id('stop')).toBeVisible();
 });
 
 test('Explore shows its cost, and Back returns to the old list', async ({ app }) => {

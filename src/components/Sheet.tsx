@@ -37,7 +37,8 @@ function Shield(): ReactElement | null {
     const timer = setTimeout(() => setUp(false), SHIELD_MS);
     return () => clearTimeout(timer);
   }, []);
-  return isUp ? <View style={StyleSheet.absoluteFill} /> : null;
+  // A phone drops a view that draws nothing, unless told to keep it.
+  return isUp ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 
 export function Sheet(props: Props): ReactElement | null {

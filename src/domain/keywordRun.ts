@@ -46,6 +46,8 @@ export const KeywordRun = SearchScope.extend({
   rows: z.array(KeywordRow),
   /** False until the expansions have been chosen. */
   expanded: z.boolean(),
+  /** Why they could not be. */
+  expansionProblem: FailureKind.optional(),
   modelFailed: z.boolean(),
   moreIdeas: z.array(Idea),
 });
@@ -81,8 +83,8 @@ export function hasPhrase({ rows }: KeywordRun, phrase: string): boolean {
 
 /** What completing a run has left to do. Both its stated cost and its work come from this. */
 export function workLeft(run: KeywordRun, retryModel: boolean): { phrases: string[]; expands: boolean } {
-  return {
-    phrases: run.rows.filter(needsScoring).map((row) => row.phrase),
-    expands: !run.expanded || (retryModel && run.modelFailed),
-  };
+  const expands = !run.expanded || (retryModel && run.modelFailed);
+  // Variations that the model is about to replace are not worth a search.
+  const wanted = run.rows.filter((row) => needsScoring(row) && !(expands && row.origin === 'variation'));
+  return { phrases: wanted.map((row) => row.phrase), expands };
 }

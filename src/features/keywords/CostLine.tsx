@@ -3,13 +3,8 @@ import type { ReactElement } from 'react';
 import { Type } from '@/components/Type';
 import { useAppSelector, useSelectorNow } from '@/store/hooks';
 import { selectSearchesKept, selectSearchesLeft } from '@/store/selectors';
-import { searchCount } from '@/utils/format';
 
-import { useSeedCost } from './runCost';
-
-export function costInWords(cost: number): string {
-  return cost === 0 ? 'no searches' : `up to ${searchCount(cost)}`;
-}
+import { costInWords, useSeedCost } from './runCost';
 
 function LiveCost({ seed }: { seed: string }): ReactElement {
   const cost = useSeedCost(seed);

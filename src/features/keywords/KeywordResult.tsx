@@ -3,12 +3,14 @@ import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMe
 import { FailurePlacard } from '@/components/failures';
 import { Page } from '@/components/layout';
 import type { ResultProps } from '@/components/tool';
+import type { FailureKind } from '@/domain/failure';
 import { entryKey } from '@/domain/history';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppSelector } from '@/store/hooks';
 
 import { MoreIdeasSheet } from './MoreIdeasSheet';
 import { PhraseSheet } from './PhraseSheet';
-import { completeRun } from './runActions';
+import { useCompletion } from './runCost';
+import type { RunEntry } from './runJob';
 import { RunList } from './RunList';
 import { useShortlistLoaded } from './useShortlistLoaded';
 
@@ -17,8 +19,12 @@ interface Props extends ResultProps<'keywords'> {
   alternatives?: ReactNode;
 }
 
+function SeedFailure({ entry, kind }: { entry: RunEntry; kind: FailureKind }): ReactElement {
+  const { label, start } = useCompletion(entry, 'Try again');
+  return <FailurePlacard kind={kind} retry={{ label, onPress: () => void start() }} />;
+}
+
 export function KeywordResult({ entry, alternatives }: Props): ReactElement {
-  const dispatch = useAppDispatch();
   useShortlistLoaded();
   const [openPhrase, setOpenPhrase] = useState<string | null>(null);
   const [showingIdeas, setShowingIdeas] = useState(false);
@@ -33,10 +39,7 @@ export function KeywordResult({ entry, alternatives }: Props): ReactElement {
   if (run.jobs === 0 && !output.expanded && seedRow?.problem && !seedRow.evidence) {
     return (
       <Page>
-        <FailurePlacard
-          kind={seedRow.problem}
-          retry={{ label: 'Try again', onPress: () => void dispatch(completeRun(run.entry)) }}
-        />
+        <SeedFailure entry={run.entry} kind={seedRow.problem} />
         {alternatives}
       </Page>
     );

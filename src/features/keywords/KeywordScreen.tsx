@@ -11,12 +11,13 @@ import { useToolField } from '@/components/useToolField';
 import { entryKey } from '@/domain/history';
 import { seedInput } from '@/domain/inputs';
 import { useAppNavigation, useToolParams } from '@/navigation/hooks';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector, useSelectorNow, useServices } from '@/store/hooks';
 import { useSavedEntry } from '@/store/useSavedEntry';
 
 import { CostLine } from './CostLine';
 import { KeywordResult } from './KeywordResult';
 import { OptionsSheet } from './OptionsSheet';
+import { recentRunKey } from './recentRun';
 import { startRun } from './runActions';
 import { RecentSeeds, Shortlist } from './StartingPoints';
 
@@ -37,7 +38,11 @@ export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
     const started = await dispatch(startRun(seed));
     navigation.setParams({ q: seed, entry: entryKey(started.entry) });
   });
-  const isNewSeed = seedInput.safeParse(field.value).data !== entry?.output.seed;
+  const services = useServices();
+  const seed = seedInput.safeParse(field.value).data ?? '';
+  // Not only a new seed starts a new run: so do new options, and the end of the six hours.
+  const wouldStartAnew = useSelectorNow((state, now) => recentRunKey(state, services, seed, now) !== key);
+  const isWorking = useAppSelector((state) => !!key && !!state.keywordRuns[key]?.jobs);
   const isFirstVisit = useAppSelector((state) => state.recentSeeds.length === 0);
   const samples = <SampleSuggestions of="topics" onPick={field.submit} />;
 
@@ -62,9 +67,9 @@ export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
           runLabel="Find keywords"
           onFocus={() => setTyping(true)}
         />
-        {(!entry || isNewSeed || isTyping) && <CostLine seed={field.value} />}
+        {(!entry || wouldStartAnew || isTyping) && <CostLine seed={field.value} />}
       </Pinned>
-      {entry && field.value !== '' ? (
+      {entry && (field.value !== '' || isWorking) ? (
         <KeywordResult key={entry.id} entry={entry} alternatives={samples} />
       ) : (
         <Page gap={18}>

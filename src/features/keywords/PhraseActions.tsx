@@ -8,8 +8,7 @@ import type { HandOffRoute } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
 import { dotted } from '@/utils/format';
 
-import { costInWords } from './CostLine';
-import { useSeedCost } from './runCost';
+import { costInWords, useSeedCost } from './runCost';
 
 export type PhraseAction = HandOffRoute | 'copy';
 

@@ -12,7 +12,6 @@ import { type Scores, scoresOf } from './assessment';
 import { ScoreRing } from './ScoreRing';
 import { bandOf } from './scoring';
 import { StarButton } from './StarButton';
-
 import { BAND_COLORS, figuresInWords, gradeOf, ORIGINS, sentenceFor } from './wording';
 
 interface Props {
@@ -20,6 +19,7 @@ interface Props {
   source: DataSource;
   locale: SearchLocale;
   testID: string;
+  featured?: boolean;
   isScoring?: boolean;
   keepsHeight?: boolean;
   /** Takes the place of the phrase's origin. */
@@ -57,6 +57,7 @@ export const PhraseRow = memo(function PhraseRow({
   source,
   locale,
   testID,
+  featured,
   isScoring,
   keepsHeight,
   footnote,
@@ -72,7 +73,7 @@ export const PhraseRow = memo(function PhraseRow({
     <CardRow
       keepsHeight={keepsHeight}
       testID={testID}
-      featured={testID === 'keyword-seed'}
+      featured={featured}
       aria-label={`${row.phrase}. ${figuresInWords(scores)}. ${sentence}. ${origin}`}
       onPress={() => onOpen(row.phrase)}
       actions={<StarButton row={row} scope={{ source, locale }} />}

@@ -81,6 +81,7 @@ export const RunList = memo(function RunList({ run, onOpen, onMoreIdeas }: Props
             <PhraseRow
               key={row.phrase}
               testID={row.phrase === seed ? 'keyword-seed' : 'keyword-row'}
+              featured={row.phrase === seed}
               row={row}
               source={source}
               locale={locale}

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 
 import { FailureNotice } from '@/components/failures';
@@ -9,14 +10,11 @@ import { Type } from '@/components/Type';
 import type { FailureKind } from '@/domain/failure';
 import { type KeywordRun, needsScoring } from '@/domain/keywordRun';
 import { useMoves } from '@/navigation/hooks';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { OpenRun } from '@/store/slices/keywordRuns';
 import { countWhere, isPresent } from '@/utils/collections';
 import { dotted } from '@/utils/format';
 
-import { costInWords } from './CostLine';
-import { completeRun } from './runActions';
-import { useCompletionCost } from './runCost';
+import { useCompletion } from './runCost';
 
 export const RunProgress = memo(function RunProgress({
   run: { entry, jobs },
@@ -43,36 +41,33 @@ export const RunProgress = memo(function RunProgress({
 });
 
 /** The last row's problem is the one that ended the run; an earlier one may have been its own alone. */
-function whyUnfinished({ rows }: KeywordRun): FailureKind {
-  return (
-    rows
-      .filter(needsScoring)
-      .map(({ problem }) => problem)
-      .filter(isPresent)
-      .pop() ?? 'stopped'
-  );
+function whyUnfinished({ rows, expansionProblem }: KeywordRun): FailureKind {
+  const problems = rows.filter(needsScoring).map(({ problem }) => problem);
+  return problems.filter(isPresent).pop() ?? expansionProblem ?? 'stopped';
 }
 
 export function UnfinishedNotice({ run: { entry } }: { run: OpenRun }): ReactElement {
-  const dispatch = useAppDispatch();
-  const cost = useCompletionCost(entry.output);
-  const label = dotted('Score the rest', !entry.sample && cost !== undefined && costInWords(cost));
-  const retry = { label, testID: 'resume', onPress: () => void dispatch(completeRun(entry)) };
-  return <FailureNotice kind={whyUnfinished(entry.output)} retry={retry} />;
+  const { label, start } = useCompletion(entry, 'Score the rest');
+  return (
+    <FailureNotice
+      kind={whyUnfinished(entry.output)}
+      retry={{ label, testID: 'resume', onPress: () => void start() }}
+    />
+  );
 }
 
 export function ModelFailedNotice({ run: { entry } }: { run: OpenRun }): ReactElement {
-  const dispatch = useAppDispatch();
-  const phraseCount = useAppSelector((state) => state.settings.phraseCount);
-  const label = dotted('Retry the model', !entry.sample && costInWords(phraseCount));
+  const { label, start } = useCompletion(entry, 'Retry the model', true);
+  const { mutate, isSuccess: hasRetried, isPending } = useMutation({ mutationFn: start });
   const retry = {
-    label,
+    label: isPending ? 'Asking the model…' : label,
     testID: 'retry-model',
-    onPress: () => void dispatch(completeRun(entry, { retryModel: true })),
+    onPress: () => isPending || mutate(),
   };
   return (
     <Notice
-      message="The model failed or timed out, so these are only variations of your seed."
+      message={`The model failed or timed out${hasRetried ? ' again' : ''}, so these are only variations of your seed.`}
+      detail="If a retry works, its phrases take their place."
       actions={[retry]}
     />
   );

@@ -6,7 +6,20 @@ import { Type } from '@/components/Type';
 import type { Evidence } from '@/domain/keywordRun';
 import { compactNumber } from '@/utils/format';
 
-import { FAIR_FROM, FULL_DEMAND, GOOD_FROM, NO_DEMAND, OPENINGS, opportunityOf } from './opportunity';
+import {
+  FAIR_FROM,
+  FULL_DEMAND,
+  FULL_FIT,
+  GOOD_FROM,
+  NO_DEMAND,
+  NO_FIT,
+  OPENINGS,
+  opportunityOf,
+  SMALL_CHANNEL,
+  WITHOUT_ROOM,
+} from './opportunity';
+
+const percent = (share: number): string => `${Math.round(share * 100)}%`;
 
 /** The opportunity rule, worked through with this phrase's own figures. */
 export function ScoreGuide({
@@ -26,13 +39,14 @@ export function ScoreGuide({
   }
 
   const { score, medianViews, relevance, demand, room, fit } = opportunityOf(evidence, channelSize);
-  const reach = channelSize === null ? 'under 100K subscribers' : 'up to ten times your size';
+  const reach =
+    channelSize === null ? `under ${compactNumber(SMALL_CHANNEL)} subscribers` : 'up to ten times your size';
   const [d, r, f] = [demand, room, fit].map((factor) => factor.toFixed(2));
   const steps = [
     `Demand is ${d}. It runs from 0 at a median of ${NO_DEMAND} views to 1 at ${compactNumber(FULL_DEMAND)}, and here the top five’s median is ${compactNumber(medianViews)}.`,
     `Room is ${r}. Each of the five places counts ${OPENINGS.withinReach} for a channel ${reach}, ${OPENINGS.old} for a video over two years old and ${OPENINGS.untitled} for a title without the phrase; room is their average.`,
-    `Fit is ${f}. The top titles and tags hold ${Math.round(relevance * 100)}% of the phrase’s words; 50% gives 0 and 90% gives 1.`,
-    `Opportunity is 100 × ${d} × (0.2 + 0.8 × ${r}) × ${f}, about ${score}.`,
+    `Fit is ${f}. The top titles and tags hold ${percent(relevance)} of the phrase’s words; ${percent(NO_FIT)} gives 0 and ${percent(FULL_FIT)} gives 1.`,
+    `Opportunity is 100 × ${d} × (${WITHOUT_ROOM} + ${1 - WITHOUT_ROOM} × ${r}) × ${f}, about ${score}.`,
   ];
   return (
     <Column gap={6}>

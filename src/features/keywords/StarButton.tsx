@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/Button';
+import { useToast } from '@/components/Toast';
 import { type KeywordRow, scopedKey, type SearchScope } from '@/domain/keywordRun';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { phraseStarred, phraseUnstarred } from '@/store/slices/shortlist';
 import { toIso } from '@/utils/time';
-
-import { useToast } from '@/components/Toast';
 
 export function StarButton({
   row,

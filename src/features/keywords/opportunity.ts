@@ -7,13 +7,19 @@ import { knownViews, TOP_PLACES } from './scoring';
 /** Median views. Between them, each tenfold rise adds the same. */
 export const NO_DEMAND = 100;
 export const FULL_DEMAND = 3_000_000;
-const SMALL_CHANNEL = 100_000;
+export const SMALL_CHANNEL = 100_000;
 const REACH_MULTIPLE = 10;
 const TWO_YEARS_MS = 730.5 * DAY_MS;
 
 /** How far each weakness opens up a place. All three make it fully open. */
 export const OPENINGS = { withinReach: 0.6, old: 0.2, untitled: 0.2 };
 export type Opening = keyof typeof OPENINGS;
+
+/** The share of its demand that a phrase keeps with no room at all. */
+export const WITHOUT_ROOM = 0.2;
+/** Shares of the phrase's words in the top titles and tags. */
+export const NO_FIT = 0.5;
+export const FULL_FIT = 0.9;
 
 /** Below this share of the phrase's words, the results are about something else. */
 export const ON_TOPIC = 0.6;
@@ -58,9 +64,11 @@ export function opportunityOf({ top, measuredAt }: Evidence, channelSize: number
   const room = sum(openness) / TOP_PLACES;
 
   const relevance = top.length > 0 ? mean(top.map((video) => video.relevance)) : 0;
-  const fit = clamp((relevance - 0.5) / 0.4, 0, 1);
+  const fit = clamp((relevance - NO_FIT) / (FULL_FIT - NO_FIT), 0, 1);
 
   const isUnknown = median === undefined && top.length > 2;
-  const score = isUnknown ? null : Math.round(100 * demand * (0.2 + 0.8 * room) * fit);
+  const score = isUnknown
+    ? null
+    : Math.round(100 * demand * (WITHOUT_ROOM + (1 - WITHOUT_ROOM) * room) * fit);
   return { score, medianViews, relevance, demand, room, fit };
 }

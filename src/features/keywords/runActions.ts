@@ -1,41 +1,21 @@
 import pLimit from 'p-limit';
 
+import { failureKindOf } from '@/domain/failure';
 import { entryKey } from '@/domain/history';
-import { hasPhrase, type Idea, scopedKey, unscoredRow, workLeft } from '@/domain/keywordRun';
+import { hasPhrase, type Idea, unscoredRow, workLeft } from '@/domain/keywordRun';
 import { phraseKey } from '@/domain/phrase';
-import { CACHE_LIFETIME_MS } from '@/services/storage/cacheRows';
 import type { AppThunk } from '@/store/createApp';
 import { newEntry } from '@/store/newEntry';
 import { selectScope } from '@/store/selectors';
 import { seedRun } from '@/store/slices/recentSeeds';
 import { uniqueBy } from '@/utils/collections';
-import { isWithin, pause } from '@/utils/time';
+import { pause } from '@/utils/time';
 
 import { modelIdeas, variationIdeas, videoIdeas } from './expansions';
+import { findRecentRun, recipeOf } from './recentRun';
 import { isRunning, type Job, type RunEntry, runJob, stopRuns, unfinishedWork } from './runJob';
 
 const DRAW_FIRST_MS = 120;
-
-const recipe = (): AppThunk<string> => (_dispatch, getState, services) =>
-  `${getState().settings.phraseCount} ${services.textModel()?.id ?? ''}`.trim();
-
-/** The run that this seed had in the last six hours with today's options, if it is still there. */
-export function findRecentRun(seed: string): AppThunk<Promise<RunEntry | undefined>> {
-  return async (dispatch, getState, { history }) => {
-    const wanted = scopedKey(selectScope(getState()), seed);
-    const recent = getState().recentSeeds.find((other) => scopedKey(other, other.seed) === wanted);
-    if (
-      !recent ||
-      recent.recipe !== dispatch(recipe()) ||
-      !isWithin(CACHE_LIFETIME_MS, recent.ranAt, Date.now())
-    )
-      return;
-    const entry = isRunning(recent.entryKey)
-      ? getState().keywordRuns[recent.entryKey]?.entry
-      : await history.read(recent.entryKey);
-    return entry?.tool === 'keywords' ? entry : undefined;
-  };
-}
 
 function chooseExpansions(job: Job): AppThunk<Promise<{ ideas: Idea[]; modelFailed: boolean }>> {
   return async (_dispatch, _getState, { textModel, cache }) => {
@@ -63,13 +43,14 @@ function chooseExpansions(job: Job): AppThunk<Promise<{ ideas: Idea[]; modelFail
 /** Lists the expansions and scores them. A model that answers at last takes the place of the variations. */
 function expand(job: Job): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    // When there is nothing to list, the seed's own row holds the reason.
-    const chosen = await dispatch(chooseExpansions(job)).catch(() => null);
+    const chosen = await dispatch(chooseExpansions(job)).catch((error: unknown) =>
+      job.change({ expansionProblem: job.signal.aborted ? 'stopped' : failureKindOf(error) }),
+    );
     if (!chosen || (chosen.modelFailed && job.current().expanded)) return;
     const kept = job.current().rows.filter((row) => row.origin !== 'variation');
     const listed = chosen.ideas.slice(0, getState().settings.phraseCount).map(unscoredRow);
     const rows = uniqueBy([...kept, ...listed], (row) => phraseKey(row.phrase));
-    job.change({ rows, expanded: true, modelFailed: chosen.modelFailed });
+    job.change({ rows, expanded: true, expansionProblem: undefined, modelFailed: chosen.modelFailed });
     await job.score(rows.slice(kept.length).map((row) => row.phrase));
   };
 }
@@ -95,10 +76,11 @@ export function completeRun(entry: RunEntry, { retryModel = false } = {}): AppTh
     if (isRunning(key)) return;
     stopRuns((other) => other !== key);
     const unfinished = unfinishedWork(key);
-    if (unfinished.length > 0)
-      return Promise.all(unfinished).then(() => dispatch(completeRun(entry, { retryModel })));
     await dispatch(
       runJob(entry, async (job) => {
+        // The wait is part of the job, so that Stop or a new seed can end it.
+        await Promise.allSettled(unfinished);
+        if (job.signal.aborted) return;
         const { phrases, expands } = workLeft(job.current(), retryModel);
         await Promise.all([job.score(phrases), expands && dispatch(expand(job))]);
         await offerMoreIdeas(job);
@@ -117,7 +99,7 @@ export interface StartedRun {
 
 /** Stops any other run. The same seed within six hours carries on its own run and History entry. */
 export function startRun(seed: string): AppThunk<Promise<StartedRun>> {
-  return (dispatch, getState) =>
+  return (dispatch, getState, services) =>
     inTurn(async () => {
       const scope = selectScope(getState());
       const rows = [unscoredRow({ phrase: seed, origin: 'seed' })];
@@ -136,10 +118,10 @@ export function startRun(seed: string): AppThunk<Promise<StartedRun>> {
           seed,
           entryKey: entryKey(entry),
           ranAt: entry.createdAt,
-          recipe: dispatch(recipe()),
+          recipe: recipeOf(getState(), services),
         }),
       );
-      return { entry, done: dispatch(completeRun(entry, { retryModel: true })) };
+      return { entry, done: dispatch(completeRun(entry)) };
     });
 }
 

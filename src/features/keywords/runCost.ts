@@ -1,20 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { seedInput } from '@/domain/inputs';
-import { type KeywordRun, workLeft } from '@/domain/keywordRun';
+import { type KeywordRun, scopedKey, workLeft } from '@/domain/keywordRun';
 import type { AppThunk } from '@/store/createApp';
 import { useAppDispatch, useAppSelector, useNow } from '@/store/hooks';
 import { countWhere } from '@/utils/collections';
+import { dotted, searchCount } from '@/utils/format';
 
-import { findRecentRun } from './runActions';
+import { findRecentRun } from './recentRun';
+import { completeRun } from './runActions';
+import type { RunEntry } from './runJob';
 
 /** The most searches that completing a run can take. */
-function costToComplete(run: KeywordRun, { retryModel = false } = {}): AppThunk<Promise<number>> {
-  return async (_dispatch, getState, { videoData }) => {
+function costToComplete(run: KeywordRun, retryModel: boolean): AppThunk<Promise<number>> {
+  return async (_dispatch, getState, { videoData, textModel }) => {
     if (run.source === 'sample') return 0;
     const { phrases, expands } = workLeft(run, retryModel);
+    // With no model, the phrases come from the seed's own search.
+    const searched = new Set(expands && !textModel() ? [run.seed, ...phrases] : phrases);
     const free = await Promise.all(
-      phrases.map((phrase) => videoData.live.isFree({ phrase, locale: run.locale })),
+      [...searched].map((phrase) => videoData.live.isFree({ phrase, locale: run.locale })),
     );
     return countWhere(free, (isFree) => !isFree) + (expands ? getState().settings.phraseCount : 0);
   };
@@ -24,7 +29,7 @@ function costToComplete(run: KeywordRun, { retryModel = false } = {}): AppThunk<
 function costOfSeed(seed: string): AppThunk<Promise<number>> {
   return async (dispatch, getState, { videoData }) => {
     const recent = await dispatch(findRecentRun(seed));
-    if (recent) return dispatch(costToComplete(recent.output, { retryModel: true }));
+    if (recent) return dispatch(costToComplete(recent.output, false));
     const { locale, phraseCount } = getState().settings;
     return phraseCount + Number(!(await videoData.live.isFree({ phrase: seed, locale })));
   };
@@ -45,11 +50,33 @@ export function useSeedCost(typed: string): number {
   return data ?? phraseCount + 1;
 }
 
-export function useCompletionCost(run: KeywordRun): number | undefined {
+export function costInWords(cost: number): string {
+  return cost === 0 ? 'no searches' : `up to ${searchCount(cost)}`;
+}
+
+/** A button that completes a run, with what that can cost in its label. */
+export function useCompletion(
+  entry: RunEntry,
+  label: string,
+  retryModel = false,
+): { label: string; start(): Promise<void> } {
   const dispatch = useAppDispatch();
-  return useQuery({
-    queryKey: ['completionCost', run.source, run.locale, workLeft(run, false), useNow()],
-    queryFn: () => dispatch(costToComplete(run)),
+  const { phraseCount, model } = useAppSelector((state) => state.settings);
+  const { output: run, sample } = entry;
+  const { data: cost } = useQuery({
+    queryKey: [
+      'completionCost',
+      scopedKey(run, run.seed),
+      workLeft(run, retryModel),
+      phraseCount,
+      model,
+      useNow(),
+    ],
+    queryFn: () => dispatch(costToComplete(run, retryModel)),
     gcTime: 0,
-  }).data;
+  });
+  return {
+    label: dotted(label, !sample && cost !== undefined && costInWords(cost)),
+    start: () => dispatch(completeRun(entry, { retryModel })),
+  };
 }

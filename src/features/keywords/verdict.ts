@@ -2,7 +2,7 @@ import type { Evidence } from '@/domain/keywordRun';
 import { countWhere } from '@/utils/collections';
 import { compactCount, counted } from '@/utils/format';
 
-import { isWithinReach, ON_TOPIC, type Opening, OPENINGS, openingsOf, type Opportunity } from './opportunity';
+import { ON_TOPIC, type Opening, OPENINGS, openingsOf, type Opportunity } from './opportunity';
 
 const WEAK_FIT = 0.7;
 const WEAK_DEMAND = 0.45;
@@ -15,11 +15,9 @@ function aboutRoom({ top, measuredAt }: Evidence, room: number, channelSize: num
     countWhere(top, (video) => openingsOf(video, measuredAt, channelSize).includes(opening));
 
   if (room < TIGHT_ROOM) {
-    const large = countWhere(
-      top,
-      ({ subscribers }) => subscribers !== null && !isWithinReach(subscribers, channelSize),
-    );
-    if (large * 2 < top.length) return 'Most of the top channels’ sizes are unknown';
+    const unknown = countWhere(top, ({ subscribers }) => subscribers === null);
+    const large = top.length - unknown - having('withinReach');
+    if (unknown > large) return `Channel size is unknown for ${ofTop(unknown).toLowerCase()}`;
     return `${channelSize === null ? 'Large' : 'Much larger'} channels hold ${ofTop(large).toLowerCase()}`;
   }
 

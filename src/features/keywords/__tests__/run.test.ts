@@ -172,6 +172,29 @@ describe('a run that is cut off', () => {
     ]);
   });
 
+  test.each([
+    ['Stop', (entry) => stopRun(entry)],
+    ['a new seed', () => app.dispatch(startRun('yoga'))],
+  ])('and started again before its last answers came is still ended by %s', async (_what, end) => {
+    const held = holdSearchesAfter(4);
+    const { entry } = await app.dispatch(startRun('home workout'));
+    const release = await held;
+    stopRun(entry);
+    const again = await app.dispatch(startRun('home workout'));
+    api.phrases = ['yoga mat'];
+    const next = await end(entry);
+    release();
+    await Promise.all([again.done, next?.done]);
+    expect(api.count('search')).toBe(next ? 12 : 10);
+  });
+
+  test('before it has any phrases keeps the reason', async () => {
+    await restart({ withModel: false });
+    const { phrase } = (await run()).output.rows[1];
+    api.intervene = () => 'drop';
+    expect((await run(phrase)).output).toMatchObject({ expanded: false, expansionProblem: 'offline' });
+  });
+
   test("by the allowance leaves what today's Tracker checks need", async () => {
     app.dispatch(settingsChanged({ searchAllowance: 20 }));
     app.dispatch(itemTracked(trackedItem([5], {}, 25)));
@@ -217,6 +240,9 @@ test('a failed model gives only variations, until a retry replaces them in the s
   ]);
 
   api.intervene = () => undefined;
+  api.log.length = 0;
+  expect([await run(), api.log]).toEqual([entry, []]);
+
   await app.dispatch(completeRun(entry, { retryModel: true }));
   const retried = await saved(entry);
   expect([retried.output.modelFailed, origins(retried), scored(retried).length, entryCount()]).toEqual([
@@ -224,6 +250,20 @@ test('a failed model gives only variations, until a retry replaces them in the s
     ['seed', 'model'],
     31,
     1,
+  ]);
+});
+
+test('a retry does not pay for the variations that it replaces', async () => {
+  api.intervene = ({ method }) => (method === 'model' ? [503, {}] : undefined);
+  app.dispatch(settingsChanged({ searchAllowance: 5 }));
+  const entry = await run();
+  api.intervene = () => undefined;
+  app.dispatch(settingsChanged({ searchAllowance: 100 }));
+  await app.dispatch(completeRun(entry, { retryModel: true }));
+  const phrases = api.log.filter(({ method }) => method === 'search').map(({ params }) => params.q);
+  expect([scored(await saved(entry)).length, api.phrases]).toEqual([
+    31,
+    expect.arrayContaining(phrases.slice(5)),
   ]);
 });
 

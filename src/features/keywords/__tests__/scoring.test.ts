@@ -146,7 +146,11 @@ test.each([
   [five({ views: null }), 'The top videos hide their view counts'],
   [five({ views: 800 }), 'Little demand: a typical top video has 800 views'],
   [five(), 'Large channels hold all of the top 5'],
-  [five({ subscribers: null }), 'Most of the top channels’ sizes are unknown'],
+  [five({ subscribers: null }), 'Channel size is unknown for all of the top 5'],
+  [
+    [9, 9, 1e6, 1e6, null].map((subscribers) => ranked({ subscribers })),
+    'Large channels hold 2 of the top 5',
+  ],
   [five({ subscribers: 10 }).fill(ranked(), 3), '3 of the top 5 are small channels'],
   [five({ publishedAt: OLD, phraseInTitle: false }), 'All of the top 5 are over two years old'],
 ])('the sentence gives the fact that mattered most (%#)', (top, sentence) => {
