@@ -53,6 +53,21 @@ test('double taps hand off, track and check once', async ({ app, api }) => {
   expect(api.count('search')).toBe(12);
 });
 
+test('the second tap on what closes a sheet does not land on the screen beneath', async ({ app, page }) => {
+  await app.open('/keywords', { settings: { phraseCount: 10 } });
+  await app.enter('home workout');
+  await expectScored(app, 10);
+  const phrase = await app.column('phrase').first().innerText();
+  await app.tap('keyword-row');
+  await app.id('explore').dblclick({ position: { x: 5, y: 20 } });
+  await expect(app.id('keyword-seed')).toContainText(phrase);
+
+  await app.tap('keyword-seed');
+  await app.id('sheet-close').dblclick();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(app.id('sort-opportunity')).toBeChecked();
+});
+
 test('a double tap on an offer earns one reward', async ({ app, page }) => {
   await page.clock.install({ time: '2027-01-06T12:00:00Z' });
   const quota = row({ auditCreditsToday: 0, auditDate: '2027-01-06', bonusSlots: 0 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,11 +9,10 @@ import { themedStyles } from '@/theme/useTheme';
 import { IconButton } from './Button';
 import { Column, Page, Pinned, Row } from './layout';
 import { SheetLayer } from './SheetLayer';
+import { TapShield, useShieldAfterClosing } from './TapShield';
 import { Type } from './Type';
 import { useDrawn } from './useDrawn';
 import { useSheetSlide } from './useSheetSlide';
-
-const SHIELD_MS = 300;
 
 interface Props {
   /** A sheet that is opened often can wait closed, and then opens sooner. */
@@ -30,17 +29,6 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The second tap of a double tap lands on the sheet or its backdrop, and must neither act nor close it. */
-function Shield(): ReactElement | null {
-  const [isUp, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), SHIELD_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  // A phone drops a view that draws nothing, unless told to keep it.
-  return isUp ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
-}
-
 export function Sheet(props: Props): ReactElement | null {
   const { isOpen = true, title, subtitle, leading, trailing, footer, bodyHeight, onClose, children } = props;
   const styles = useStyles();
@@ -48,12 +36,17 @@ export function Sheet(props: Props): ReactElement | null {
   const isInFront = useIsFocused();
   const isDrawn = useDrawn(isOpen, false) && isOpen;
   const [offset, handleProps] = useSheetSlide(isDrawn, onClose);
+  const shieldProps = useShieldAfterClosing(isOpen);
 
   // A share or a link can bring another screen to the front, and the sheet must not cover it.
   if (!isInFront) return null;
   return (
     <SheetLayer isShown={isOpen} label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + 16 }]}>
+      <KeyboardAvoidingView
+        {...shieldProps}
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + 16 }]}
+      >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Animated.View
           style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: offset }] }]}
@@ -83,7 +76,7 @@ export function Sheet(props: Props): ReactElement | null {
             </Pinned>
           )}
         </Animated.View>
-        {isOpen && <Shield />}
+        {isOpen && <TapShield />}
       </KeyboardAvoidingView>
     </SheetLayer>
   );

@@ -1,12 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { Button } from '@/components/Button';
 import { Placard } from '@/components/Placard';
+import { TapShieldHost } from '@/components/TapShield';
 import { ToastProvider } from '@/components/Toast';
 import type { App } from '@/store/createApp';
 import { ServicesContext } from '@/store/hooks';
@@ -48,11 +48,13 @@ export function AppRoot({ app }: { app: App }): ReactElement {
       <ServicesContext value={app.services}>
         <QueryClientProvider client={app.services.queries}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ThemedFrame>
-              <ToastProvider>
-                <Screens app={app} />
-              </ToastProvider>
-            </ThemedFrame>
+            <TapShieldHost>
+              <ThemedFrame>
+                <ToastProvider>
+                  <Screens app={app} />
+                </ToastProvider>
+              </ThemedFrame>
+            </TapShieldHost>
           </SafeAreaProvider>
         </QueryClientProvider>
       </ServicesContext>
