@@ -33,6 +33,9 @@ const MISSING_STATICS = [
 const ITERATOR_HELPERS = '/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/';
 const ITERATOR_SOURCES = '/^(keys|values|entries|matchAll)$/';
 
+const TEXT_ELEMENTS = '/^(Type|Text|SvgText|SectionLabel|ErrorText)$/';
+const LITERAL_TEXT = 'JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/]';
+
 const REACT = {
   group: ['react', 'react-*', 'expo*'],
   message: 'Rules are plain functions, free of React and the device.',
@@ -103,6 +106,10 @@ module.exports = defineConfig([
         {
           selector: `MemberExpression[property.name=${ITERATOR_HELPERS}] > CallExpression.object > MemberExpression.callee[property.name=${ITERATOR_SOURCES}][object.name!="Object"]`,
           message: hermesLacks('iterator helpers'),
+        },
+        {
+          selector: `JSXElement[openingElement.name.name!=${TEXT_ELEMENTS}] > :matches(${LITERAL_TEXT})`,
+          message: 'A browser draws text outside <Type>, but a phone refuses it.',
         },
       ],
     },
