@@ -176,7 +176,7 @@ test('the cost shows whenever the arrow would start a new run', async ({ app, pa
   await expect(app.id('run-cost')).toContainText('up to 20 searches');
 });
 
-test('a run stays on screen, with Stop, when its seed is cleared', async ({ app, api }) => {
+test('a run stays on screen, with Stop, when its seed is cleared', async ({ app, api, page }) => {
   api.intervene = ({ method }) => (method === 'search' ? new Promise(() => undefined) : undefined);
   await app.open('/keywords', withModel(api));
   await app.enter('home workout');
@@ -184,6 +184,8 @@ test('a run stays on screen, with Stop, when its seed is cleared', async ({ app,
   await app.id('tool-input').clear();
   await expect(app.id('run-cost')).toBeVisible();
   await expect(app.id('stop')).toBeVisible();
+  await app.tap('keyword-row');
+  await expect(page.getByRole('dialog')).toContainText('Looking at its top videos');
 });
 
 test('Explore shows its cost, and Back returns to the old list', async ({ app }) => {

@@ -52,6 +52,7 @@ export function KeywordResult({ entry, alternatives }: Props): ReactElement {
       {seedRow && (
         <PhraseSheet
           isOpen={!!openRow}
+          isScoring={!!openRow && run.scoring.includes(openRow.phrase)}
           row={openRow ?? seedRow}
           scope={output}
           onClose={() => setOpenPhrase(null)}

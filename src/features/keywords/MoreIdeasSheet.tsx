@@ -30,7 +30,7 @@ function IdeaLine({
   const channelSize = useAppSelector((state) => state.settings.channelSize);
   const row = run.entry.output.rows.find(({ phrase }) => phrase === idea.phrase);
   const scores = row ? scoresOf(row, channelSize) : null;
-  const status = row && (run.scoring.includes(idea.phrase) ? 'Scoring…' : sentenceFor(row, scores));
+  const status = row && sentenceFor(row, scores, run.scoring.includes(idea.phrase));
   // An idea stays in its place once chosen, so that a second tap cannot land on its neighbour.
   return (
     <Touchable

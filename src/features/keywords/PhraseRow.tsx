@@ -67,7 +67,7 @@ export const PhraseRow = memo(function PhraseRow({
     row,
     useAppSelector((state) => state.settings.channelSize),
   );
-  const sentence = isScoring && !scores ? 'Looking at its top videos' : sentenceFor(row, scores);
+  const sentence = sentenceFor(row, scores, isScoring);
   const origin = footnote ?? ORIGINS[row.origin];
   return (
     <CardRow

@@ -23,6 +23,7 @@ interface Props {
   row: KeywordRow;
   scope: SearchScope;
   isOpen?: boolean;
+  isScoring?: boolean;
   onClose(): void;
 }
 
@@ -36,7 +37,7 @@ function Provenance({ row: { origin, evidence }, scope }: Pick<Props, 'row' | 's
   );
 }
 
-export function PhraseSheet({ row, scope, isOpen, onClose }: Props): ReactElement {
+export function PhraseSheet({ row, scope, isOpen, isScoring, onClose }: Props): ReactElement {
   const { phrase, evidence } = row;
   const moves = useMoves();
   const sample = scope.source === 'sample';
@@ -57,7 +58,7 @@ export function PhraseSheet({ row, scope, isOpen, onClose }: Props): ReactElemen
     <Sheet
       isOpen={isOpen}
       title={phrase}
-      subtitle={sentenceFor(row, scores)}
+      subtitle={sentenceFor(row, scores, isScoring)}
       leading={<ScoreRing scores={scores} size={54} />}
       trailing={<StarButton row={row} scope={scope} />}
       footer={<PhraseActions row={drawnRow} onAct={act} />}

@@ -18,7 +18,7 @@ const FILLER_TERMS = new Set(
 const CLAUSE_BREAK = /[^\p{L}\p{M}\p{N}\s'.+]|\.(?!\d)|\p{Extended_Pictographic}/u;
 /** A stretch of title that opens with one of these was cut out of "I built…" or "Part 2…". */
 const MID_STORY = /^(?:\d+|\w{3,}ed|built|made|found|got|bought|all|every)$/;
-const PLAIN_WORDS = /^[\p{L}\p{N}][\p{L}\p{M}\p{N} '.+#&-]*$/u;
+const PLAIN_WORDS = /^[\p{L}\p{N}][\p{L}\p{M}\p{N} '.+#&-]*[\p{L}\p{M}\p{N}+#]$/u;
 
 interface Candidate {
   /** How often each spelling or word order was seen. */
@@ -30,9 +30,9 @@ interface Candidate {
   standsAlone: boolean;
 }
 
-/** Equal for mere reorderings and plurals. */
+/** Equal for mere reorderings and plurals, and for "min" and "minute". */
 export function signatureOf(phrase: string): string {
-  const terms = termsOf(phrase).sort();
+  const terms = termsOf(phrase.replace(/\bmins?\b/, 'minute')).sort();
   return isUnspaced(phrase) ? [...terms.join('')].sort().join('') : terms.join(' ');
 }
 
@@ -129,7 +129,9 @@ export function minePhrases(seed: string, videos: readonly Video[], year: number
       const added = termsOf(phrase).filter(isNews);
       const isNeighbour = kin >= 0.5 && users > 1 && /^\D\S* /.test(phrase);
       const isRelated = kin === 1 || isNeighbour;
-      return isRelated && added.length > 0 && !added.some(isPastYear) && !namesChannel(phrase, users);
+      // One channel's "yoga 10" is a piece of something longer, while several channels' "python 3" is a name.
+      const addsEnough = added.some((term) => users > 1 || !/^\d{1,3}$/.test(term));
+      return isRelated && addsEnough && !added.some(isPastYear) && !namesChannel(phrase, users);
     })
     .sort(
       (a, b) => b.kin - a.kin || b.users - a.users || b.uses - a.uses || a.phrase.length - b.phrase.length,

@@ -2,7 +2,7 @@ import type { Evidence } from '@/domain/keywordRun';
 import { countWhere } from '@/utils/collections';
 import { compactCount, counted } from '@/utils/format';
 
-import { ON_TOPIC, type Opening, OPENINGS, openingsOf, type Opportunity } from './opportunity';
+import { FAIR_FROM, ON_TOPIC, type Opening, OPENINGS, openingsOf, type Opportunity } from './opportunity';
 
 const WEAK_FIT = 0.7;
 const WEAK_DEMAND = 0.45;
@@ -48,5 +48,7 @@ export function verdictOf(evidence: Evidence, opportunity: Opportunity, channelS
   if (demand < WEAK_DEMAND && demand < fit)
     return `Little demand: a typical top video has ${compactCount(medianViews, 'view')}`;
   if (fit < WEAK_FIT) return `The top ${places} only partly match this phrase`;
-  return aboutRoom(evidence, room, channelSize);
+  const sentence = aboutRoom(evidence, room, channelSize);
+  // With so little room, only its demand can have lifted it this far.
+  return room < TIGHT_ROOM && score >= FAIR_FROM ? `High demand, but ${sentence.toLowerCase()}` : sentence;
 }

@@ -26,8 +26,9 @@ export function gradeOf(opportunity: number | null): { word: string; color: Colo
 }
 
 /** A row's sentence: its verdict, or why it has none. */
-export function sentenceFor({ problem }: KeywordRow, scores: Scores | null): string {
+export function sentenceFor({ problem }: KeywordRow, scores: Scores | null, isScoring = false): string {
   if (scores) return scores.verdict;
+  if (isScoring) return 'Looking at its top videos';
   return problem ? FAILURES[problem].brief : 'The run ended before its turn';
 }
 

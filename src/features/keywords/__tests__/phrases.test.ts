@@ -46,6 +46,11 @@ describe('phrases from videos', () => {
     ]);
   });
 
+  test('so are cut-off tags, a stray number and a twin in shorthand', () => {
+    const tags = ['yoga flow..', 'yoga 10', '10 min yoga', '10 minute yoga'];
+    expect(minePhrases('yoga', [by('Ann', 'Yoga', ...tags)], 2027)).toEqual(['10 min yoga']);
+  });
+
   test('a channel named after the seed does not rule out every phrase', () => {
     expect(minePhrases('minecraft', [by('Minecraft', 'Minecraft', 'minecraft mods')], 2027)).toEqual([
       'minecraft mods',

@@ -148,9 +148,10 @@ test.each([
   [five(), 'Large channels hold all of the top 5'],
   [five({ subscribers: null }), 'Channel size is unknown for all of the top 5'],
   [
-    [9, 9, 1e6, 1e6, null].map((subscribers) => ranked({ subscribers })),
+    [9, 9, 1e6, 1e6, null].map((subscribers) => ranked({ subscribers, views: 20_000 })),
     'Large channels hold 2 of the top 5',
   ],
+  [five({ views: 9e6, publishedAt: OLD }), 'High demand, but large channels hold all of the top 5'],
   [five({ subscribers: 10 }).fill(ranked(), 3), '3 of the top 5 are small channels'],
   [five({ publishedAt: OLD, phraseInTitle: false }), 'All of the top 5 are over two years old'],
 ])('the sentence gives the fact that mattered most (%#)', (top, sentence) => {
