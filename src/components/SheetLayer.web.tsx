@@ -16,6 +16,8 @@ export function SheetLayer({ isShown, label, onRequestClose, children }: LayerPr
     if (!isModal) return;
     const { current: element } = dialog;
     element?.showModal();
+    // Left alone, the browser focuses the backdrop and outlines the whole window.
+    element?.focus();
     return () => element?.close();
   }, [isModal]);
 
@@ -38,6 +40,7 @@ export function SheetLayer({ isShown, label, onRequestClose, children }: LayerPr
     <dialog
       ref={dialog}
       role="dialog"
+      tabIndex={-1}
       aria-modal={isShown}
       aria-label={label}
       style={{ ...WHOLE_WINDOW, visibility: isShown ? 'visible' : 'hidden' }}
