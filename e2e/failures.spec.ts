@@ -88,6 +88,15 @@ test('Stop starts no further search', async ({ app, api }) => {
   await expectResume(app, api, 22);
 });
 
+test('a run stopped before it has phrases shows no count of them', async ({ app, api }) => {
+  api.intervene = ({ method }) => (method === 'model' ? never() : undefined);
+  await start(app, api);
+  await expect(app.id('keyword-seed').getByTestId('keyword-volume')).toBeVisible();
+  await app.tap('stop');
+  await expect(app.id('run-progress')).toContainText('No ideas yet');
+  await expectResume(app, api, 30);
+});
+
 test('a reload mid-run keeps the run, and spends nothing until asked', async ({ app, api, page }) => {
   api.intervene = afterSearches(api, 27, never);
   await start(app, api);

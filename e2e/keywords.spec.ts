@@ -1,3 +1,5 @@
+import { row } from '@test/builders';
+
 import { expect, expectHistory, expectScored, numbersIn, test, withModel } from './fixtures';
 
 const ascending = (numbers) => [...numbers].sort((a, b) => a - b);
@@ -176,6 +178,18 @@ test('the cost shows whenever the arrow would start a new run', async ({ app, pa
   await app.button('Done').click();
   await expect(app.id('run-cost')).toContainText('up to 20 searches');
 });
+
+for (const [used, warning] of [
+  [95, 'It may stop early.'],
+  [100, 'It cannot search until the count resets.'],
+] as const) {
+  test(`the cost carries a warning with ${used} searches used`, async ({ app, page }) => {
+    await page.clock.install({ time: '2027-01-06T20:00:00Z' });
+    const searches = row({ day: '2027-01-06', used, refused: false });
+    await app.open('/keywords?q=yoga', { rows: { searches } });
+    await expect(app.id('run-cost')).toContainText(warning);
+  });
+}
 
 test('a run stays on screen, with Stop, when its seed is cleared', async ({ app, api, page }) => {
   api.intervene = ({ method }) => (method === 'search' ? new Promise(() => undefined) : undefined);

@@ -15,7 +15,7 @@ function LiveCost({ seed }: { seed: string }): ReactElement {
     <Type voice="note" testID="run-cost" color={fallsShort ? 'bad' : 'softInk'}>
       {`This run costs ${costInWords(cost)}. ${left} left today, as counted on this device`}
       {kept > 0 ? `, with ${kept} kept for your Tracker.` : '.'}
-      {fallsShort && ' It may stop early.'}
+      {fallsShort && (left > kept ? ' It may stop early.' : ' It cannot search until the count resets.')}
     </Type>
   );
 }

@@ -24,7 +24,8 @@ export const RunProgress = memo(function RunProgress({
   const { rows, locale, expanded } = entry.output;
   const total = rows.length - 1;
   const scored = countWhere(rows.slice(1), (row) => row.evidence !== null);
-  const progress = expanded || jobs === 0 ? `${scored}/${total} scored` : 'Finding ideas';
+  const beforeIdeas = jobs > 0 ? 'Finding ideas' : 'No ideas yet';
+  const progress = expanded ? `${scored}/${total} scored` : beforeIdeas;
   return (
     <Column gap={4}>
       <Row spread>
