@@ -1,6 +1,7 @@
 import type { Evidence } from '@/domain/keywordRun';
 import { countWhere } from '@/utils/collections';
 import { compactCount, counted } from '@/utils/format';
+import { capitalize } from '@/utils/text';
 
 import { FAIR_FROM, ON_TOPIC, type Opening, OPENINGS, openingsOf, type Opportunity } from './opportunity';
 
@@ -8,17 +9,26 @@ const WEAK_FIT = 0.7;
 const WEAK_DEMAND = 0.45;
 const TIGHT_ROOM = 0.3;
 
-function aboutRoom({ top, measuredAt }: Evidence, room: number, channelSize: number | null): string {
+function aboutRoom(
+  { top, measuredAt }: Evidence,
+  room: number,
+  score: number,
+  channelSize: number | null,
+): string {
   const ofTop = (count: number): string =>
-    count === top.length ? `All of the top ${count}` : `${count} of the top ${top.length}`;
+    count === top.length ? `all of the top ${count}` : `${count} of the top ${top.length}`;
   const having = (opening: Opening): number =>
     countWhere(top, (video) => openingsOf(video, measuredAt, channelSize).includes(opening));
 
   if (room < TIGHT_ROOM) {
     const unknown = countWhere(top, ({ subscribers }) => subscribers === null);
     const large = top.length - unknown - having('withinReach');
-    if (unknown > large) return `Channel size is unknown for ${ofTop(unknown).toLowerCase()}`;
-    return `${channelSize === null ? 'Large' : 'Much larger'} channels hold ${ofTop(large).toLowerCase()}`;
+    const obstacle =
+      unknown > large
+        ? `channel size is unknown for ${ofTop(unknown)}`
+        : `${channelSize === null ? 'large' : 'much larger'} channels hold ${ofTop(large)}`;
+    // With so little room, only its demand can have lifted it this far.
+    return capitalize(score >= FAIR_FROM ? `high demand, but ${obstacle}` : obstacle);
   }
 
   const weight = (opening: Opening): number => having(opening) * OPENINGS[opening];
@@ -34,7 +44,7 @@ function aboutRoom({ top, measuredAt }: Evidence, room: number, channelSize: num
     old: ['is over two years old', 'are over two years old'],
     untitled: ['titles lacks this phrase', 'titles lack this phrase'],
   }[strongest];
-  return `${ofTop(count)} ${count === 1 ? one : many}`;
+  return capitalize(`${ofTop(count)} ${count === 1 ? one : many}`);
 }
 
 /** One sentence with the fact that did most to the score. */
@@ -48,7 +58,5 @@ export function verdictOf(evidence: Evidence, opportunity: Opportunity, channelS
   if (demand < WEAK_DEMAND && demand < fit)
     return `Little demand: a typical top video has ${compactCount(medianViews, 'view')}`;
   if (fit < WEAK_FIT) return `The top ${places} only partly match this phrase`;
-  const sentence = aboutRoom(evidence, room, channelSize);
-  // With so little room, only its demand can have lifted it this far.
-  return room < TIGHT_ROOM && score >= FAIR_FROM ? `High demand, but ${sentence.toLowerCase()}` : sentence;
+  return aboutRoom(evidence, room, score, channelSize);
 }
