@@ -17,12 +17,6 @@
       #root {
         display: flex;
       }
-      /* For SortedRows: six rows fill a window this tall. */
-      @media (max-height: 960px) {
-        [data-reordering='true'] > :nth-child(n + 7) > * {
-          display: none;
-        }
-      }
     </style>
     <script>
       // The page is painted before the app loads, so the saved theme is applied here.

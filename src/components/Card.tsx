@@ -1,7 +1,7 @@
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { GAP, RADIUS, UNPOSITIONED } from '@/theme/measures';
+import { GAP, RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/useTheme';
 
 import { Touchable, type TouchableProps } from './Touchable';
@@ -55,7 +55,6 @@ export function CardRow({ actions, featured, keepsHeight, testID, ...rest }: Row
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    ...UNPOSITIONED,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.line,

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, GUTTER, PINNED_TEXT, RADIUS } from '@/theme/measures';
@@ -8,40 +8,39 @@ import { themedStyles } from '@/theme/useTheme';
 
 import { IconButton } from './Button';
 import { Column, Page, Pinned, Row } from './layout';
-import { SheetLayer } from './SheetLayer';
 import { TapShield, useShieldAfterClosing } from './TapShield';
 import { Type } from './Type';
-import { useDrawn } from './useDrawn';
 import { useSheetSlide } from './useSheetSlide';
 
 interface Props {
-  /** A sheet that is opened often can wait closed, and then opens sooner. */
-  isOpen?: boolean;
   title: string;
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Stays in reach while the rest scrolls. */
   footer?: ReactNode;
-  /** About how tall a heavy body is. With it, the sheet opens at once and the body follows as it rises. */
-  bodyHeight?: number;
   onClose(): void;
   children?: ReactNode;
 }
 
 export function Sheet(props: Props): ReactElement | null {
-  const { isOpen = true, title, subtitle, leading, trailing, footer, bodyHeight, onClose, children } = props;
+  const { title, subtitle, leading, trailing, footer, onClose, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isInFront = useIsFocused();
-  const isDrawn = useDrawn(isOpen, false) && isOpen;
-  const [offset, handleProps] = useSheetSlide(isDrawn, onClose);
-  const shieldProps = useShieldAfterClosing(isOpen);
+  const [offset, handleProps] = useSheetSlide(onClose);
+  const shieldProps = useShieldAfterClosing();
 
   // A share or a link can bring another screen to the front, and the sheet must not cover it.
   if (!isInFront) return null;
   return (
-    <SheetLayer isShown={isOpen} label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView
         {...shieldProps}
         behavior="padding"
@@ -65,20 +64,16 @@ export function Sheet(props: Props): ReactElement | null {
               <IconButton icon="close" label="Close" testID="sheet-close" onPress={onClose} />
             </Row>
           </View>
-          {isDrawn || (isOpen && !bodyHeight) ? (
-            children && <Page style={styles.body}>{children}</Page>
-          ) : (
-            <View style={{ height: bodyHeight, flexShrink: 1 }} />
-          )}
+          {children && <Page style={styles.body}>{children}</Page>}
           {footer && (
             <Pinned gap={2} style={styles.footer}>
               {footer}
             </Pinned>
           )}
         </Animated.View>
-        {isOpen && <TapShield />}
+        <TapShield />
       </KeyboardAvoidingView>
-    </SheetLayer>
+    </Modal>
   );
 }
 

@@ -30,15 +30,11 @@ export function TapShieldHost({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-/** Props for a view whose last tap is shielded once the view closes or is removed. */
-export function useShieldAfterClosing(isOpen: boolean): ViewProps {
+/** Props for a view whose last tap is shielded once the view is removed. */
+export function useShieldAfterClosing(): ViewProps {
   const raise = use(RaiseContext);
   const lastTap = useRef<ViewStyle>(undefined);
-  useEffect(() => {
-    if (!isOpen) return;
-    lastTap.current = undefined;
-    return () => raise(lastTap.current);
-  }, [isOpen, raise]);
+  useEffect(() => () => raise(lastTap.current), [raise]);
   return {
     onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
       const [left, top] = [pageX - TARGET / 2, pageY - TARGET / 2];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { TARGET, UNPOSITIONED } from '@/theme/measures';
+import { TARGET } from '@/theme/measures';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -19,6 +19,6 @@ export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { ...UNPOSITIONED, minWidth: TARGET, minHeight: TARGET, justifyContent: 'center' },
+  target: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center' },
   dimmed: { opacity: 0.6 },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { UNPOSITIONED } from '@/theme/measures';
 import type { ColorRole } from '@/theme/palettes';
 import { type Voice, VOICES } from '@/theme/typography';
 import { themedStyles } from '@/theme/useTheme';
@@ -35,6 +34,6 @@ const useInks = themedStyles((colors) =>
 
 const styles = StyleSheet.create({
   // Right-to-left text keeps its direction but lines up with its neighbours.
-  aligned: { ...UNPOSITIONED, textAlign: 'left' },
-  centered: { ...UNPOSITIONED, textAlign: 'center' },
+  aligned: { textAlign: 'left' },
+  centered: { textAlign: 'center' },
 });

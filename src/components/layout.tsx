@@ -1,7 +1,7 @@
 import type { ReactElement, RefAttributes } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { GAP, GUTTER, UNPOSITIONED } from '@/theme/measures';
+import { GAP, GUTTER } from '@/theme/measures';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -10,7 +10,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = GAP, fill, style, ...rest }: Props): ReactElement {
-  return <View {...rest} style={[styles.box, { gap }, fill && styles.fill, style]} />;
+  return <View {...rest} style={[{ gap }, fill && styles.fill, style]} />;
 }
 
 export function Row({
@@ -42,7 +42,6 @@ export function Page({
 }
 
 const styles = StyleSheet.create({
-  box: UNPOSITIONED,
   fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },

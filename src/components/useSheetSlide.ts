@@ -12,13 +12,10 @@ function settle(offset: Animated.Value): void {
 }
 
 /** How far a sheet is below its place, as it rises or is dragged away, and the props for its handle. */
-export function useSheetSlide(
-  isUp: boolean,
-  onDraggedAway: () => void,
-): [Animated.Value, GestureResponderHandlers] {
+export function useSheetSlide(onDraggedAway: () => void): [Animated.Value, GestureResponderHandlers] {
   const start = useReducedMotion() ? 0 : RISE;
   const [offset] = useState(() => new Animated.Value(start));
-  useEffect(() => (isUp ? settle(offset) : offset.setValue(start)), [isUp, offset, start]);
+  useEffect(() => settle(offset), [offset]);
 
   const close = useLatestCallback(onDraggedAway);
   const drag = useMemo(

@@ -1,6 +1,5 @@
 import {
   DefaultTheme,
-  getStateFromPath,
   type LinkingOptions,
   NavigationContainer,
   useNavigationContainerRef,
@@ -21,9 +20,6 @@ const linking: LinkingOptions<TabParams> = {
   prefixes: [createURL('/')],
   // A share announces itself with this address; its text is read separately.
   filter: (url) => !url.includes('://expo-sharing'),
-  // The home path needs no matching, and preparing the patterns is a noticeable part of start-up.
-  getStateFromPath: (path, options) =>
-    path === '/' ? { routes: [{ name: 'Tools' }] } : getStateFromPath(path, options),
   config: { initialRouteName: 'Tools', screens: PATHS },
 };
 

@@ -49,11 +49,10 @@ export function KeywordResult({ entry, alternatives }: Props): ReactElement {
   return (
     <>
       <RunList run={run} onOpen={setOpenPhrase} onMoreIdeas={showIdeas} />
-      {seedRow && (
+      {openRow && (
         <PhraseSheet
-          isOpen={!!openRow}
-          isScoring={!!openRow && run.scoring.includes(openRow.phrase)}
-          row={openRow ?? seedRow}
+          isScoring={run.scoring.includes(openRow.phrase)}
+          row={openRow}
           scope={output}
           onClose={() => setOpenPhrase(null)}
         />

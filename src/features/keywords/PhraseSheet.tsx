@@ -4,7 +4,6 @@ import useLatestCallback from 'use-latest-callback';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Type } from '@/components/Type';
-import { useDrawn } from '@/components/useDrawn';
 import { useTakeAway } from '@/components/useTakeAway';
 import type { KeywordRow, SearchScope } from '@/domain/keywordRun';
 import { useMoves } from '@/navigation/hooks';
@@ -22,12 +21,9 @@ import { ESTIMATES_NOTE, ORIGINS, sentenceFor } from './wording';
 interface Props {
   row: KeywordRow;
   scope: SearchScope;
-  isOpen?: boolean;
   isScoring?: boolean;
   onClose(): void;
 }
-
-const BODY_HEIGHT = 490;
 
 function Provenance({ row: { origin, evidence }, scope }: Pick<Props, 'row' | 'scope'>): ReactElement {
   return (
@@ -37,7 +33,7 @@ function Provenance({ row: { origin, evidence }, scope }: Pick<Props, 'row' | 's
   );
 }
 
-export function PhraseSheet({ row, scope, isOpen, isScoring, onClose }: Props): ReactElement {
+export function PhraseSheet({ row, scope, isScoring, onClose }: Props): ReactElement {
   const { phrase, evidence } = row;
   const moves = useMoves();
   const sample = scope.source === 'sample';
@@ -51,18 +47,14 @@ export function PhraseSheet({ row, scope, isOpen, isScoring, onClose }: Props): 
     // A new run takes today's options, as its stated cost does.
     else moves.handOff(action, phrase, action === 'keywords' ? undefined : scope.locale);
   });
-  // Only Explore differs between phrases, so the buttons need not be redrawn in the opening frame.
-  const drawnRow = useDrawn(row);
 
   return (
     <Sheet
-      isOpen={isOpen}
       title={phrase}
       subtitle={sentenceFor(row, scores, isScoring)}
       leading={<ScoreRing scores={scores} size={54} />}
       trailing={<StarButton row={row} scope={scope} />}
-      footer={<PhraseActions row={drawnRow} onAct={act} />}
-      bodyHeight={evidence?.top.length ? BODY_HEIGHT : undefined}
+      footer={<PhraseActions row={row} onAct={act} />}
       onClose={onClose}
     >
       {evidence && scores && (

@@ -4,7 +4,6 @@ import type { ScrollView } from 'react-native';
 import { Pinned } from '@/components/layout';
 import { ResultFrame } from '@/components/ResultFrame';
 import { Skeleton } from '@/components/Skeleton';
-import { SortedRows } from '@/components/SortedRows';
 import { Type } from '@/components/Type';
 import { type KeywordRow, needsScoring } from '@/domain/keywordRun';
 import { useAppSelector } from '@/store/hooks';
@@ -76,21 +75,21 @@ export const RunList = memo(function RunList({ run, onOpen, onMoreIdeas }: Props
         {notices.modelFailed && <ModelFailedNotice run={run} />}
         {rows.some(({ problem }) => problem === 'notInSample') && <UncoveredNotice />}
         {!entry.sample && <Type voice="note">{ESTIMATES_NOTE}</Type>}
-        <SortedRows order={JSON.stringify(sort)}>
-          {listed.map((row) => (
-            <PhraseRow
-              key={row.phrase}
-              testID={row.phrase === seed ? 'keyword-seed' : 'keyword-row'}
-              featured={row.phrase === seed}
-              row={row}
-              source={source}
-              locale={locale}
-              isScoring={scoring.includes(row.phrase)}
-              keepsHeight={isHeld}
-              onOpen={onOpen}
-            />
-          ))}
-        </SortedRows>
+
+        {listed.map((row) => (
+          <PhraseRow
+            key={row.phrase}
+            testID={row.phrase === seed ? 'keyword-seed' : 'keyword-row'}
+            featured={row.phrase === seed}
+            row={row}
+            source={source}
+            locale={locale}
+            isScoring={scoring.includes(row.phrase)}
+            keepsHeight={isHeld}
+            onOpen={onOpen}
+          />
+        ))}
+
         {jobs > 0 && !expanded && <Skeleton shape="rows" />}
       </ResultFrame>
     </>
