@@ -33,7 +33,7 @@ const MISSING_STATICS = [
 const ITERATOR_HELPERS = '/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/';
 const ITERATOR_SOURCES = '/^(keys|values|entries|matchAll)$/';
 
-const TEXT_ELEMENTS = '/^(Type|Text|SvgText|SectionLabel|ErrorText)$/';
+const TEXT_ELEMENTS = '/^(Text|SvgText|SectionLabel|ErrorText)$/';
 const LITERAL_TEXT = 'JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/]';
 
 const REACT = {
@@ -51,18 +51,21 @@ function importRule(files, patterns) {
 }
 
 const layerRules = LAYERS.slice(0, -1).flatMap((layer, index) => {
-  const upwards = {
-    regex: `^(@|\\.\\.)/(${LAYERS.slice(index + 1).join('|')})(/|$)`,
+  const upwardsFrom = (start) => ({
+    regex: `^(${start})/(${LAYERS.slice(index + 1).join('|')})(/|$)`,
     message: `Imports point one way: ${LAYERS.join(' < ')}.`,
-  };
-  if (layer !== 'features') return importRule([`src/${layer}/**`], index < 2 ? [upwards, REACT] : [upwards]);
-  const sideways = {
-    regex: '^\\.\\./|^@/features/(?!tools/catalog$)',
+  });
+  if (layer !== 'features')
+    return importRule([`src/${layer}/**`], [upwardsFrom('@|\\.\\.'), ...(index < 2 ? [REACT] : [])]);
+  const sideways = (regex) => ({
+    regex,
     message: 'One feature reaches another through navigation or the tool catalog.',
-  };
+  });
+  const inFeature = [upwardsFrom('@'), sideways('^@/features/(?!tools/catalog$)')];
   return [
-    importRule(['src/features/**'], [upwards, sideways]),
-    importRule(['src/features/tools/catalog.ts'], [upwards]),
+    importRule(['src/features/**'], inFeature),
+    importRule(['src/features/*/*'], [...inFeature, sideways('^\\.\\./')]),
+    importRule(['src/features/tools/catalog.ts'], [upwardsFrom('@')]),
   ];
 });
 
@@ -109,7 +112,7 @@ module.exports = defineConfig([
         },
         {
           selector: `JSXElement[openingElement.name.name!=${TEXT_ELEMENTS}] > :matches(${LITERAL_TEXT})`,
-          message: 'A browser draws text outside <Type>, but a phone refuses it.',
+          message: 'A browser draws text outside <Text>, but a phone refuses it.',
         },
       ],
     },

@@ -1,6 +1,6 @@
 import { row, tagsEntry, trackedItem } from '@test/builders';
 
-import { entryKey } from '@/domain/history';
+import { entryKey } from '@/domain/model/history';
 
 import { expect, expectHistory, fullSlots, test, withModel } from './fixtures';
 

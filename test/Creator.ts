@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { defaultSettings, type Settings } from '@/domain/settings';
+import { defaultSettings, type Settings } from '@/domain/model/settings';
 
 import { DATA_KEY, row } from './builders';
 

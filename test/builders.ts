@@ -1,7 +1,7 @@
-import type { EntryOf } from '@/domain/history';
-import type { Evidence, RankedVideo } from '@/domain/keywordRun';
-import { type Rank, type TrackedItem, withCheck } from '@/domain/tracking';
-import type { Upload } from '@/domain/video';
+import type { EntryOf } from '@/domain/model/history';
+import type { Evidence, RankedVideo } from '@/domain/model/keywordRun';
+import { type Rank, type TrackedItem, withCheck } from '@/domain/model/tracking';
+import type { Upload } from '@/domain/model/video';
 import { DAY_MS, toIso } from '@/utils/time';
 
 export const NOW = '2027-01-06T12:00:00.000Z';

@@ -1,4 +1,4 @@
-import type { Channel, Upload } from '@/domain/video';
+import type { Channel, Upload } from '@/domain/model/video';
 import type { Catalogue } from '@/services/videoData/sampleLibrary';
 import { scatter } from '@/utils/numbers';
 import { DAY_MS, toIso } from '@/utils/time';

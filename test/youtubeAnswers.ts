@@ -1,4 +1,4 @@
-import type { Upload } from '@/domain/video';
+import type { Upload } from '@/domain/model/video';
 import type { Catalogue } from '@/services/videoData/sampleLibrary';
 import { latestUploads } from '@/services/videoData/sampleVideoData';
 

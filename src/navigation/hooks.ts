@@ -8,9 +8,9 @@ import {
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
-import type { SearchScope } from '@/domain/keywordRun';
-import { LANGUAGES, type NamedCode, REGIONS } from '@/domain/locales';
-import type { SearchLocale } from '@/domain/video';
+import type { SearchScope } from '@/domain/model/keywordRun';
+import { LANGUAGES, type NamedCode, REGIONS } from '@/domain/language/locales';
+import type { SearchLocale } from '@/domain/model/video';
 import { useAppSelector } from '@/store/hooks';
 import { selectScope } from '@/store/selectors';
 

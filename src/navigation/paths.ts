@@ -1,4 +1,4 @@
-import { EntryHeading } from '@/domain/history';
+import { EntryHeading } from '@/domain/model/history';
 
 const TOOL_IDS = EntryHeading.shape.tool.options;
 

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { ToolId } from '@/domain/history';
+import type { ToolId } from '@/domain/model/history';
 
 export interface ToolParams {
   /** Fills the main field. */

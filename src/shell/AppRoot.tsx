@@ -4,10 +4,10 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { Button } from '@/components/Button';
-import { Placard } from '@/components/Placard';
-import { TapShieldHost } from '@/components/TapShield';
-import { ToastProvider } from '@/components/Toast';
+import { Button } from '@/components/ui/Button';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { TapShieldHost } from '@/components/sheet/TapShield';
+import { ToastProvider } from '@/components/ui/Toast';
 import type { App } from '@/store/createApp';
 import { ServicesContext } from '@/store/hooks';
 
@@ -30,14 +30,14 @@ function Screens({ app }: { app: App }): ReactElement {
 function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
     <SafeAreaView>
-      <Placard
+      <StateMessage
         problem
         icon="alert-circle-outline"
         title="Something went wrong"
         body="Your History, shortlist and Tracker are safe."
       >
         <Button label="Back to Tools" onPress={resetErrorBoundary} />
-      </Placard>
+      </StateMessage>
     </SafeAreaView>
   );
 }

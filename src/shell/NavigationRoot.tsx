@@ -7,7 +7,7 @@ import {
 import { createURL } from 'expo-linking';
 import { type ReactElement, use, useEffect, useState } from 'react';
 
-import { MAX_INPUT_LENGTH } from '@/domain/inputs';
+import { MAX_INPUT_LENGTH } from '@/domain/input/inputs';
 import { PATHS } from '@/navigation/paths';
 import type { TabParams } from '@/navigation/routes';
 import { issueTicket } from '@/navigation/tickets';

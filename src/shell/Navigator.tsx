@@ -5,8 +5,8 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 
-import { Icon, type IconName } from '@/components/Icon';
-import { Type } from '@/components/Type';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { HistoryEntryScreen } from '@/features/history/HistoryEntryScreen';
 import { HistoryListScreen } from '@/features/history/HistoryListScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
@@ -100,14 +100,14 @@ export function Navigator(): ReactElement {
               <Icon name={icon} size={23} color={focused ? 'accentText' : 'softInk'} />
             ),
             tabBarLabel: ({ focused }) => (
-              <Type
+              <Text
                 voice="control"
                 color={focused ? 'ink' : 'softInk'}
                 {...PINNED_TEXT}
                 style={{ fontSize: 11, lineHeight: 15 }}
               >
                 {name}
-              </Type>
+              </Text>
             ),
           }}
         />

@@ -8,8 +8,8 @@ import {
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Env } from '@/config/env';
-import { defaultSettings, type ModelSettings } from '@/domain/settings';
-import type { DataSource, SearchLocale } from '@/domain/video';
+import { defaultSettings, type ModelSettings } from '@/domain/model/settings';
+import type { DataSource, SearchLocale } from '@/domain/model/video';
 import type { Ads } from '@/services/ads';
 import type { Notifier, Vault } from '@/services/device/types';
 import { createQueryClient, ResponseCache } from '@/services/responseCache';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { HistoryEntry } from '@/domain/history';
+import type { HistoryEntry } from '@/domain/model/history';
 import { toIso } from '@/utils/time';
 
 type Stamp = Pick<HistoryEntry, 'id' | 'createdAt' | 'pinned'>;

@@ -8,12 +8,12 @@ import {
 } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { RecentSeed, ShortlistItem } from '@/domain/keywordRun';
-import { MAX_SLOTS, Quota } from '@/domain/quota';
-import { SearchTally } from '@/domain/searchDay';
-import { Settings } from '@/domain/settings';
-import { slotKey, TrackedItem } from '@/domain/tracking';
-import { DataSource } from '@/domain/video';
+import { RecentSeed, ShortlistItem } from '@/domain/model/keywordRun';
+import { MAX_SLOTS, Quota } from '@/domain/model/quota';
+import { SearchTally } from '@/domain/model/searchDay';
+import { Settings } from '@/domain/model/settings';
+import { slotKey, TrackedItem } from '@/domain/model/tracking';
+import { DataSource } from '@/domain/model/video';
 import { type RowStore, valueOf } from '@/services/storage/rowStore';
 
 import { restored, type RootState } from './rootReducer';

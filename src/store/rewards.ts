@@ -1,4 +1,4 @@
-import { localDay } from '@/domain/quota';
+import { localDay } from '@/domain/model/quota';
 import type { RewardOutcome } from '@/services/ads';
 
 import type { AppThunk } from './createApp';

@@ -1,7 +1,7 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 
-import { Failure, failureKindOf } from '@/domain/failure';
-import { pacificDay, tallyOn } from '@/domain/searchDay';
+import { Failure, failureKindOf } from '@/domain/model/failure';
+import { pacificDay, tallyOn } from '@/domain/model/searchDay';
 import type { SearchMeter } from '@/services/videoData/liveVideoData';
 
 import type { RootState } from './rootReducer';

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { SearchScope } from '@/domain/keywordRun';
-import { auditCredits, FREE_SLOTS, localDay } from '@/domain/quota';
-import { pacificDay, tallyOn } from '@/domain/searchDay';
-import { searchesKeptForChecks } from '@/domain/tracking';
+import type { SearchScope } from '@/domain/model/keywordRun';
+import { auditCredits, FREE_SLOTS, localDay } from '@/domain/model/quota';
+import { pacificDay, tallyOn } from '@/domain/model/searchDay';
+import { searchesKeptForChecks } from '@/domain/model/tracking';
 import { countWhere } from '@/utils/collections';
 
 import type { RootState } from './rootReducer';

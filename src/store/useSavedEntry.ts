@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { HistoryEntry } from '@/domain/history';
+import type { HistoryEntry } from '@/domain/model/history';
 
 import { useServices } from './hooks';
 

@@ -2,9 +2,9 @@ import { trackedItem } from '@test/builders';
 
 import { HOUR_MS, toIso } from '@/utils/time';
 
-import { auditCredits, localDay } from '../quota';
-import { nextReset, pacificDay } from '../searchDay';
-import { isDailyCheckDue, manualCheckWait, searchesKeptForChecks } from '../tracking';
+import { auditCredits, localDay } from '../model/quota';
+import { nextReset, pacificDay } from '../model/searchDay';
+import { isDailyCheckDue, manualCheckWait, searchesKeptForChecks } from '../model/tracking';
 
 test.each([
   ['2027-01-06T07:59:59Z', '2027-01-05', '2027-01-06T08:00:00.000Z'],

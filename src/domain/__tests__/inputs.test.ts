@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { channelLinkInput, firstMessage, seedInput, topicInput, videoLinkInput } from '../inputs';
-import { nearestLocale } from '../locales';
-import { toPhrase } from '../phrase';
-import { isSafeAddress, parseModelAddress } from '../serverAddress';
-import { parseWholeNumber } from '../wholeNumber';
+import { channelLinkInput, firstMessage, seedInput, topicInput, videoLinkInput } from '../input/inputs';
+import { nearestLocale } from '../language/locales';
+import { toPhrase } from '../input/phrase';
+import { isSafeAddress, parseModelAddress } from '../input/serverAddress';
+import { parseWholeNumber } from '../input/wholeNumber';
 
 const refusalOf = (rule, text) => firstMessage(rule.safeParse(text).error);
 

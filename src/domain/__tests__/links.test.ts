@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseChannelLink, parseVideoLink } from '../links';
+import { parseChannelLink, parseVideoLink } from '../input/links';
 import cases from './links.cases.json';
 
 const PREFIXES = { id: '', handle: '@', user: 'user:', custom: 'custom:' };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { joinTags, tagCharacters, tagsThatFit } from '../tagLimit';
+import { joinTags, tagCharacters, tagsThatFit } from '../metadata/tagLimit';
 
 const tags = fc.array(fc.stringMatching(/^[a-z料]{1,20}( [a-z]{1,20})?$/), { maxLength: 60, size: 'max' });
 

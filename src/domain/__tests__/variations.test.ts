@@ -1,4 +1,4 @@
-import { variationsOf } from '../variations';
+import { variationsOf } from '../language/variations';
 
 test('a thing is never asked "how to"', () => {
   const variations = variationsOf('iphone 17', 'en');

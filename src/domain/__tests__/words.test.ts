@@ -1,5 +1,5 @@
-import { inTitleCase } from '../prose';
-import { termsOf } from '../words';
+import { inTitleCase } from '../language/prose';
+import { termsOf } from '../language/words';
 
 test.each([
   ['vitamin e oil', ['vitamin', 'e', 'oil']],

@@ -2,11 +2,11 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/Button';
-import { Bar } from '@/components/gauges';
-import { Column, Page, Pinned, Row } from '@/components/layout';
-import { Placard } from '@/components/Placard';
-import { Type } from '@/components/Type';
+import { IconButton } from '@/components/ui/Button';
+import { Bar } from '@/components/ui/gauges';
+import { Column, Page, Pinned, Row } from '@/components/ui/layout';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { Text } from '@/components/ui/Text';
 import type { RewardOutcome } from '@/services/ads';
 import { usePalette } from '@/theme/useTheme';
 
@@ -42,16 +42,16 @@ export function HouseReward({ onEnd }: { onEnd(outcome: RewardOutcome): void }):
       >
         <Pinned>
           <Row>
-            <Type
+            <Text
               voice="measure"
               style={{ flex: 1 }}
-            >{`House ad · reward in ${LENGTH_SECONDS - elapsed} s`}</Type>
+            >{`House ad · reward in ${LENGTH_SECONDS - elapsed} s`}</Text>
             <IconButton round testID="reward-close" icon="close" label="Close" onPress={close} />
           </Row>
           <Bar label="Watched" share={elapsed / LENGTH_SECONDS} />
         </Pinned>
         <Page>
-          <Placard
+          <StateMessage
             icon="bulb-outline"
             title={`SEO tip ${tip + 1} of ${SEO_TIPS.length}`}
             body={SEO_TIPS[tip]}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useEffect, useState } from 'react';
 
-import { Card } from '@/components/Card';
-import { Type } from '@/components/Type';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 import type { Ads, RewardOutcome } from '@/services/ads';
 
 import { HouseReward } from './HouseReward';
@@ -13,8 +13,8 @@ const Banner = memo(function Banner(): ReactElement {
   const [tip] = useState(() => SEO_TIPS[Math.floor(Math.random() * SEO_TIPS.length)]);
   return (
     <Card testID="ad-banner" style={{ gap: 2, borderStyle: 'dashed', backgroundColor: 'transparent' }}>
-      <Type voice="measure">House ad · SEO tip</Type>
-      <Type voice="note">{tip}</Type>
+      <Text voice="measure">House ad · SEO tip</Text>
+      <Text voice="note">{tip}</Text>
     </Card>
   );
 });

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/Card';
-import { Bar, Ring } from '@/components/gauges';
-import { Column, Row } from '@/components/layout';
-import { ResultFrame } from '@/components/ResultFrame';
-import type { ResultProps } from '@/components/tool';
-import { SectionLabel, Type } from '@/components/Type';
-import { AuditMetric } from '@/domain/history';
+import { Card } from '@/components/ui/Card';
+import { Bar, Ring } from '@/components/ui/gauges';
+import { Column, Row } from '@/components/ui/layout';
+import { ResultFrame } from '@/components/tool/ResultFrame';
+import type { ResultProps } from '@/components/tool/types';
+import { SectionLabel, Text } from '@/components/ui/Text';
+import { AuditMetric } from '@/domain/model/history';
 import type { ColorRole } from '@/theme/palettes';
 import { counted, dotted } from '@/utils/format';
 
@@ -60,8 +60,8 @@ export function AuditResult({ entry: { output, sample } }: ResultProps<'audit'>)
             label={`SEO score ${score} of 100`}
           />
           <Column fill gap={2}>
-            <Type voice="title">{channelTitle}</Type>
-            <Type voice="note">{basis}</Type>
+            <Text voice="title">{channelTitle}</Text>
+            <Text voice="note">{basis}</Text>
           </Column>
         </Row>
       </Card>
@@ -70,8 +70,8 @@ export function AuditResult({ entry: { output, sample } }: ResultProps<'audit'>)
           {metrics.map(({ name, value }) => (
             <Column key={name} gap={4} testID="audit-metric">
               <Row spread>
-                <Type>{name}</Type>
-                <Type voice={value === null ? 'note' : 'figure'}>{value ?? UNMEASURED}</Type>
+                <Text>{name}</Text>
+                <Text voice={value === null ? 'note' : 'figure'}>{value ?? UNMEASURED}</Text>
               </Row>
               {value !== null && <Bar label={name} share={value / 100} color={healthOf(value).color} />}
             </Column>
@@ -82,7 +82,7 @@ export function AuditResult({ entry: { output, sample } }: ResultProps<'audit'>)
         <Card>
           <SectionLabel>What to mend first</SectionLabel>
           {tips.map((tip) => (
-            <Type key={tip}>{tip}</Type>
+            <Text key={tip}>{tip}</Text>
           ))}
         </Card>
       )}

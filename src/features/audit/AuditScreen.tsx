@@ -2,17 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'react-redux';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { RewardOffer } from '@/components/RewardOffer';
-import type { ToolScreenProps } from '@/components/tool';
-import { ToolScreen } from '@/components/ToolScreen';
-import { Type } from '@/components/Type';
-import { useToolField } from '@/components/useToolField';
-import { useToolRun } from '@/components/useToolRun';
-import { failureKindOf } from '@/domain/failure';
-import { channelLinkInput } from '@/domain/inputs';
-import type { ChannelRef } from '@/domain/links';
-import { FREE_AUDITS, localDay } from '@/domain/quota';
+import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
+import { RewardOffer } from '@/components/screen/RewardOffer';
+import type { ToolScreenProps } from '@/components/tool/types';
+import { ToolScreen } from '@/components/tool/ToolScreen';
+import { Text } from '@/components/ui/Text';
+import { useToolField } from '@/components/tool/useToolField';
+import { useToolRun } from '@/components/tool/useToolRun';
+import { failureKindOf } from '@/domain/model/failure';
+import { channelLinkInput } from '@/domain/input/inputs';
+import type { ChannelRef } from '@/domain/input/links';
+import { FREE_AUDITS, localDay } from '@/domain/model/quota';
 import { useAppDispatch, useSelectorNow } from '@/store/hooks';
 import type { RootState } from '@/store/rootReducer';
 import { selectAuditCredits } from '@/store/selectors';
@@ -60,7 +60,7 @@ export function AuditScreen({ tool }: ToolScreenProps): ReactElement {
           runLabel: 'Audit channel',
         }}
         controls={
-          <Type voice="measure" testID="audit-credits">{`${counted(credits, 'audit')} left today`}</Type>
+          <Text voice="measure" testID="audit-credits">{`${counted(credits, 'audit')} left today`}</Text>
         }
         blocker={
           isBlocked && (

@@ -1,7 +1,7 @@
-import { Failure } from '@/domain/failure';
-import type { EntryOf } from '@/domain/history';
-import type { ChannelRef } from '@/domain/links';
-import type { Channel } from '@/domain/video';
+import { Failure } from '@/domain/model/failure';
+import type { EntryOf } from '@/domain/model/history';
+import type { ChannelRef } from '@/domain/input/links';
+import type { Channel } from '@/domain/model/video';
 import type { AppThunk } from '@/store/createApp';
 import type { Draft } from '@/store/newEntry';
 

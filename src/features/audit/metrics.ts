@@ -1,5 +1,5 @@
-import type { AuditMetric } from '@/domain/history';
-import type { Upload } from '@/domain/video';
+import type { AuditMetric } from '@/domain/model/history';
+import type { Upload } from '@/domain/model/video';
 import { countWhere, isPresent } from '@/utils/collections';
 import { clamp, mean, sum } from '@/utils/numbers';
 import { characterCount, lowerCase, tidy } from '@/utils/text';

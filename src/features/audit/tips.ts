@@ -1,5 +1,5 @@
-import { AuditMetric } from '@/domain/history';
-import type { Upload } from '@/domain/video';
+import { AuditMetric } from '@/domain/model/history';
+import type { Upload } from '@/domain/model/video';
 import { countWhere } from '@/utils/collections';
 import { counted } from '@/utils/format';
 import { mean } from '@/utils/numbers';

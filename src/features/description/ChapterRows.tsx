@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { type Control, useFieldArray, useFormState } from 'react-hook-form';
 
-import { Button, IconButton } from '@/components/Button';
-import { ErrorText } from '@/components/Field';
-import { FormField } from '@/components/FormField';
-import { Column, Row } from '@/components/layout';
-import { Type } from '@/components/Type';
+import { Button, IconButton } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
 
 import { type DescriptionBrief, MAX_CHAPTERS, type TypedDescription } from './form';
 
@@ -18,7 +18,7 @@ export function ChapterRows({
   const { errors } = useFormState({ control, name: 'chapters' });
   return (
     <Column gap={6}>
-      <Type voice="control">Chapters (optional)</Type>
+      <Text voice="control">Chapters (optional)</Text>
       {fields.map(({ id }, row) => {
         const fault = errors.chapters?.[row];
         const message = fault?.time?.message ?? fault?.label?.message;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card } from '@/components/Card';
-import { Row } from '@/components/layout';
-import { AUTHOR_NOTES, ResultFrame } from '@/components/ResultFrame';
-import type { ResultProps } from '@/components/tool';
-import { SectionLabel, Type } from '@/components/Type';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/layout';
+import { AUTHOR_NOTES, ResultFrame } from '@/components/tool/ResultFrame';
+import type { ResultProps } from '@/components/tool/types';
+import { SectionLabel, Text } from '@/components/ui/Text';
 import { groupedNumber } from '@/utils/format';
 import { characterCount } from '@/utils/text';
 
@@ -27,17 +27,17 @@ export function DescriptionResult({
       extraButton={editButton}
     >
       <Row>
-        <Type voice="note" style={{ flex: 1 }}>
+        <Text voice="note" style={{ flex: 1 }}>
           {AUTHOR_NOTES[output.author]}
-        </Type>
-        <Type testID="description-counter" voice="figure" color={isOver ? 'bad' : 'ink'}>
+        </Text>
+        <Text testID="description-counter" voice="figure" color={isOver ? 'bad' : 'ink'}>
           {`${length}/${DESCRIPTION_LIMIT}`}
-        </Type>
+        </Text>
       </Row>
       {parts.map(({ name, text }) => (
         <Card key={name} style={{ gap: 4 }}>
           <SectionLabel>{name}</SectionLabel>
-          <Type selectable>{text}</Type>
+          <Text selectable>{text}</Text>
         </Card>
       ))}
     </ResultFrame>

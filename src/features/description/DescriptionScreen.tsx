@@ -3,16 +3,16 @@ import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { FailureNotice } from '@/components/failures';
-import { ErrorText } from '@/components/Field';
-import { FormField } from '@/components/FormField';
-import { Page, Pinned } from '@/components/layout';
-import { SampleSuggestions } from '@/components/SampleSuggestions';
-import { Screen } from '@/components/Screen';
-import type { ToolScreenProps } from '@/components/tool';
-import { useLeaveGuard } from '@/components/useLeaveGuard';
-import { useToolRun } from '@/components/useToolRun';
+import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/screen/failures';
+import { ErrorText } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
+import { Page, Pinned } from '@/components/ui/layout';
+import { SampleSuggestions } from '@/components/tool/SampleSuggestions';
+import { Screen } from '@/components/screen/Screen';
+import type { ToolScreenProps } from '@/components/tool/types';
+import { useLeaveGuard } from '@/components/screen/useLeaveGuard';
+import { useToolRun } from '@/components/tool/useToolRun';
 import { useToolParams } from '@/navigation/hooks';
 
 import { ChapterRows } from './ChapterRows';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { MAX_INPUT_LENGTH, topicInput } from '@/domain/inputs';
-import { toTopic } from '@/domain/phrase';
+import { MAX_INPUT_LENGTH, topicInput } from '@/domain/input/inputs';
+import { toTopic } from '@/domain/input/phrase';
 import { uniqueBy } from '@/utils/collections';
 import { fold, tidy } from '@/utils/text';
 

@@ -1,4 +1,4 @@
-import type { EntryOf } from '@/domain/history';
+import type { EntryOf } from '@/domain/model/history';
 import { askOrNothing, authorOf } from '@/services/textModel/withTemplates';
 import type { AppThunk } from '@/store/createApp';
 import type { Draft } from '@/store/newEntry';

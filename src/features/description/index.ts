@@ -1,4 +1,4 @@
-import type { Tool } from '@/components/tool';
+import type { Tool } from '@/components/tool/types';
 
 import { DescriptionResult } from './DescriptionResult';
 import { DescriptionScreen } from './DescriptionScreen';

@@ -1,8 +1,8 @@
-import { toHashtags, topicHashtags } from '@/domain/hashtag';
-import type { OutputOf } from '@/domain/history';
-import { withSafeBrackets } from '@/domain/phrase';
-import { inPlainCase, inTitleCase, shortened } from '@/domain/prose';
-import { shapeOf } from '@/domain/topicShape';
+import { toHashtags, topicHashtags } from '@/domain/metadata/hashtag';
+import type { OutputOf } from '@/domain/model/history';
+import { withSafeBrackets } from '@/domain/input/phrase';
+import { inPlainCase, inTitleCase, shortened } from '@/domain/language/prose';
+import { shapeOf } from '@/domain/language/topicShape';
 import { characterCount } from '@/utils/text';
 
 import type { DescriptionBrief } from './form';

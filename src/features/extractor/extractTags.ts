@@ -1,7 +1,7 @@
-import { Failure } from '@/domain/failure';
-import type { EntryOf } from '@/domain/history';
-import { watchUrl } from '@/domain/links';
-import { tagsThatFit } from '@/domain/tagLimit';
+import { Failure } from '@/domain/model/failure';
+import type { EntryOf } from '@/domain/model/history';
+import { watchUrl } from '@/domain/input/links';
+import { tagsThatFit } from '@/domain/metadata/tagLimit';
 import type { AppThunk } from '@/store/createApp';
 import type { Draft } from '@/store/newEntry';
 

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/layout';
-import { Notice } from '@/components/Notice';
-import { TagPicker } from '@/components/TagPicker';
-import { Thumbnail } from '@/components/Thumbnail';
-import type { ResultProps, Tool, ToolScreenProps } from '@/components/tool';
-import { ToolScreen } from '@/components/ToolScreen';
-import { Type } from '@/components/Type';
-import { type ToolField, useToolField } from '@/components/useToolField';
-import { useToolRun } from '@/components/useToolRun';
-import { videoLinkInput } from '@/domain/inputs';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { TagPicker } from '@/components/tool/TagPicker';
+import { Thumbnail } from '@/components/ui/Thumbnail';
+import type { ResultProps, Tool, ToolScreenProps } from '@/components/tool/types';
+import { ToolScreen } from '@/components/tool/ToolScreen';
+import { Text } from '@/components/ui/Text';
+import { type ToolField, useToolField } from '@/components/tool/useToolField';
+import { useToolRun } from '@/components/tool/useToolRun';
+import { videoLinkInput } from '@/domain/input/inputs';
 import { counted } from '@/utils/format';
 
 import { extractTags } from './extractTags';
@@ -26,8 +26,8 @@ function ExtractResult({ entry }: ResultProps<'extract'>): ReactElement {
         <Row gap={12}>
           <Thumbnail videoId={video.id} url={video.thumbnailUrl} />
           <Column fill gap={2}>
-            <Type voice="smallName">{video.title}</Type>
-            <Type voice="note">{video.channelTitle}</Type>
+            <Text voice="smallName">{video.title}</Text>
+            <Text voice="note">{video.channelTitle}</Text>
           </Column>
         </Row>
       </Card>

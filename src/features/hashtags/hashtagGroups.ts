@@ -1,5 +1,5 @@
-import { toHashtags, topicCore, topicHashtags } from '@/domain/hashtag';
-import { isLatinScript, variationsOf } from '@/domain/variations';
+import { toHashtags, topicCore, topicHashtags } from '@/domain/metadata/hashtag';
+import { isLatinScript, variationsOf } from '@/domain/language/variations';
 import { listOf } from '@/utils/collections';
 
 const FEWEST = 5;

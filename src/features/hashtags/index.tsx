@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/layout';
-import { AUTHOR_NOTES, ResultFrame } from '@/components/ResultFrame';
-import type { ResultProps, Tool, ToolScreenProps } from '@/components/tool';
-import { ToolScreen } from '@/components/ToolScreen';
-import { SectionLabel, Type } from '@/components/Type';
-import { useTakeAway } from '@/components/useTakeAway';
-import { useToolField } from '@/components/useToolField';
-import { useToolRun } from '@/components/useToolRun';
-import { topicInput } from '@/domain/inputs';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/layout';
+import { AUTHOR_NOTES, ResultFrame } from '@/components/tool/ResultFrame';
+import type { ResultProps, Tool, ToolScreenProps } from '@/components/tool/types';
+import { ToolScreen } from '@/components/tool/ToolScreen';
+import { SectionLabel, Text } from '@/components/ui/Text';
+import { useCopyAndShare } from '@/components/tool/useCopyAndShare';
+import { useToolField } from '@/components/tool/useToolField';
+import { useToolRun } from '@/components/tool/useToolRun';
+import { topicInput } from '@/domain/input/inputs';
 
 import { generateHashtags } from './generateHashtags';
 
 function HashtagsResult({ entry: { output } }: ResultProps<'hashtags'>): ReactElement {
-  const { copy, share } = useTakeAway();
+  const { copy, share } = useCopyAndShare();
   const groups = output.groups.map(({ name, hashtags }) => ({ name, text: hashtags.join(' ') }));
   return (
     <ResultFrame
@@ -23,7 +23,7 @@ function HashtagsResult({ entry: { output } }: ResultProps<'hashtags'>): ReactEl
       copyText={groups.map(({ text }) => text).join(' ')}
       credit="These are suggestions, not measured trends."
     >
-      <Type voice="note">{AUTHOR_NOTES[output.author]}</Type>
+      <Text voice="note">{AUTHOR_NOTES[output.author]}</Text>
       {groups.map(({ name, text }) => (
         <Card key={name} testID="hashtag-group" style={{ gap: 0, paddingTop: 2 }}>
           <Row gap={0}>
@@ -33,9 +33,9 @@ function HashtagsResult({ entry: { output } }: ResultProps<'hashtags'>): ReactEl
             <IconButton icon="copy-outline" label={`Copy ${name} hashtags`} onPress={() => copy(text)} />
             <IconButton icon="share-outline" label={`Share ${name} hashtags`} onPress={() => share(text)} />
           </Row>
-          <Type selectable style={{ lineHeight: 25 }}>
+          <Text selectable style={{ lineHeight: 25 }}>
             {text}
-          </Type>
+          </Text>
         </Card>
       ))}
     </ResultFrame>

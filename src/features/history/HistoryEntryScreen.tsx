@@ -1,11 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { Page, Pinned } from '@/components/layout';
-import { Placard } from '@/components/Placard';
-import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
-import { Type } from '@/components/Type';
+import { Page, Pinned } from '@/components/ui/layout';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { Screen } from '@/components/screen/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import { resultView, TOOLS } from '@/features/tools/catalog';
 import type { StackParams } from '@/navigation/routes';
 import { useSavedEntry } from '@/store/useSavedEntry';
@@ -22,7 +22,7 @@ export function HistoryEntryScreen({
           {entry === undefined ? (
             <Skeleton shape="rows" />
           ) : (
-            <Placard
+            <StateMessage
               icon="time-outline"
               title="This entry cannot be opened"
               body="It was deleted or is damaged. Go back for the rest of your History."
@@ -35,10 +35,10 @@ export function HistoryEntryScreen({
   return (
     <Screen title={TOOLS[entry.tool].name}>
       <Pinned gap={0}>
-        <Type voice="name" numberOfLines={2}>
+        <Text voice="name" numberOfLines={2}>
           {entry.title}
-        </Type>
-        <Type voice="measure">{`Saved ${dateAndTime(entry.createdAt)}`}</Type>
+        </Text>
+        <Text voice="measure">{`Saved ${dateAndTime(entry.createdAt)}`}</Text>
       </Pinned>
       {resultView(entry.tool, entry)}
     </Screen>

@@ -4,15 +4,15 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useDebounce } from 'use-debounce';
 
-import { Button, TextButton } from '@/components/Button';
-import { Chip, ChipGroup } from '@/components/Chip';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Field } from '@/components/Field';
-import { Page, Pinned } from '@/components/layout';
-import { Placard } from '@/components/Placard';
-import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
-import type { ToolId } from '@/domain/history';
+import { Button, TextButton } from '@/components/ui/Button';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
+import { Field } from '@/components/ui/Field';
+import { Page, Pinned } from '@/components/ui/layout';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { Screen } from '@/components/screen/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { ToolId } from '@/domain/model/history';
 import { TOOLS } from '@/features/tools/catalog';
 import { useMoves } from '@/navigation/hooks';
 import type { HistoryList } from '@/services/storage/historyStore';
@@ -31,22 +31,26 @@ function NothingToShow({ list }: { list: HistoryList }): ReactElement {
   if (list.status === 'loading') return <Skeleton shape="rows" />;
   if (list.status === 'failed') {
     return (
-      <Placard
+      <StateMessage
         problem
         icon="alert-circle-outline"
         title="History could not be read"
         body="Nothing was deleted."
       >
         <Button label="Try again" onPress={() => void history.load()} />
-      </Placard>
+      </StateMessage>
     );
   }
   if (list.items.length > 0)
-    return <Placard icon="search-outline" title="No matches" body="Try other words, or another tool." />;
+    return <StateMessage icon="search-outline" title="No matches" body="Try other words, or another tool." />;
   return (
-    <Placard icon="time-outline" title="No history yet" body="Every result is saved here, and opens offline.">
+    <StateMessage
+      icon="time-outline"
+      title="No history yet"
+      body="Every result is saved here, and opens offline."
+    >
       <Button label="Open Tools" onPress={() => moves.toTab('Tools')} />
-    </Placard>
+    </StateMessage>
   );
 }
 

@@ -2,11 +2,11 @@ import { memo, type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 
-import { IconButton } from '@/components/Button';
-import { CardRow } from '@/components/Card';
-import { IconTile } from '@/components/Icon';
-import { Column, Row } from '@/components/layout';
-import { Type } from '@/components/Type';
+import { IconButton } from '@/components/ui/Button';
+import { CardRow } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
 import { TOOLS } from '@/features/tools/catalog';
 import type { HistoryItem } from '@/services/storage/historyStore';
 import { GAP, RADIUS } from '@/theme/measures';
@@ -31,9 +31,9 @@ export const HistoryRow = memo(function HistoryRow({ item, onOpen, onPin, onDele
 
   const behind = (): ReactElement => (
     <View aria-hidden style={styles.behind}>
-      <Type voice="control" color="bad">
+      <Text voice="control" color="bad">
         Delete
-      </Type>
+      </Text>
     </View>
   );
 
@@ -73,11 +73,11 @@ export const HistoryRow = memo(function HistoryRow({ item, onOpen, onPin, onDele
       >
         <IconTile name={tool.icon} />
         <Column fill gap={1}>
-          <Type voice="name" numberOfLines={2}>
+          <Text voice="name" numberOfLines={2}>
             {title}
-          </Type>
-          <Type voice="note">{kind}</Type>
-          <Type voice="measure">{date}</Type>
+          </Text>
+          <Text voice="note">{kind}</Text>
+          <Text voice="measure">{date}</Text>
         </Column>
       </CardRow>
     </Swipeable>

@@ -1,4 +1,4 @@
-import type { ToolId } from '@/domain/history';
+import type { ToolId } from '@/domain/model/history';
 import type { HistoryItem } from '@/services/storage/historyStore';
 import { fold, withoutEmoji } from '@/utils/text';
 

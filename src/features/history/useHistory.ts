@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
-import { useToast } from '@/components/Toast';
+import { useToast } from '@/components/ui/Toast';
 import type { HistoryList } from '@/services/storage/historyStore';
 import { useAppDispatch, useServices } from '@/store/hooks';
 import { recentSeedsCleared } from '@/store/slices/recentSeeds';

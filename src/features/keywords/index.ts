@@ -1,8 +1,8 @@
-import type { Tool } from '@/components/tool';
+import type { Tool } from '@/components/tool/types';
 
-import { KeywordResult } from './KeywordResult';
-import { KeywordScreen } from './KeywordScreen';
-import { SeedCard } from './SeedCard';
+import { KeywordResult } from './screens/KeywordResult';
+import { KeywordScreen } from './screens/KeywordScreen';
+import { SeedCard } from './screens/SeedCard';
 
 export const keywordTool: Tool<'keywords'> = {
   id: 'keywords',

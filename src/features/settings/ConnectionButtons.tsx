@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
-import { Row } from '@/components/layout';
-import { Notice } from '@/components/Notice';
-import { Failure } from '@/domain/failure';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { Failure } from '@/domain/model/failure';
 import { ModelFailure } from '@/services/textModel/types';
 
 interface Props<Typed extends FieldValues, Values> {

@@ -2,11 +2,11 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Card } from '@/components/Card';
-import { FormField } from '@/components/FormField';
-import { Row } from '@/components/layout';
-import { ConsentLine, ExternalLink } from '@/components/legal';
-import { SectionLabel, Type } from '@/components/Type';
+import { Card } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
+import { Row } from '@/components/ui/layout';
+import { ConsentLine, ExternalLink } from '@/components/screen/legal';
+import { SectionLabel, Text } from '@/components/ui/Text';
 import { LINKS } from '@/config/links';
 import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
 
@@ -34,11 +34,11 @@ export function DataKeyCard(): ReactElement {
   return (
     <Card>
       <SectionLabel>YouTube data</SectionLabel>
-      <Type>{isLive ? liveStatus : 'Sample data. Add a free key to search YouTube itself.'}</Type>
-      <Type voice="note">
+      <Text>{isLive ? liveStatus : 'Sample data. Add a free key to search YouTube itself.'}</Text>
+      <Text voice="note">
         In Google Cloud, make a project and enable the YouTube Data API v3. Under Credentials, create an API
         key and restrict it to that API alone.
-      </Type>
+      </Text>
       <Row>
         <ExternalLink label="Open Google Cloud" url={LINKS.enableDataApi} />
       </Row>

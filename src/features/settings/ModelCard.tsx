@@ -2,9 +2,9 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Card } from '@/components/Card';
-import { FormField } from '@/components/FormField';
-import { SectionLabel, Type } from '@/components/Type';
+import { Card } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
+import { SectionLabel, Text } from '@/components/ui/Text';
 import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
 
 import { ConnectionButtons } from './ConnectionButtons';
@@ -38,10 +38,10 @@ export function ModelCard(): ReactElement {
   return (
     <Card>
       <SectionLabel>Language model (optional)</SectionLabel>
-      <Type voice="note">
+      <Text voice="note">
         Any OpenAI-compatible server can suggest phrases and write text: Ollama, LM Studio, llama.cpp or a
         hosted one. For a server on your computer, use its address on your home network.
-      </Type>
+      </Text>
       <FormField
         testID="model-url"
         verbatim

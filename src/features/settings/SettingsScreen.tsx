@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/Card';
-import { Page, Row } from '@/components/layout';
-import { DISCLAIMER, PrivacyNotice } from '@/components/legal';
-import { NumberField } from '@/components/NumberField';
-import { Screen } from '@/components/Screen';
-import { Segmented } from '@/components/Segmented';
-import { SectionLabel, Type } from '@/components/Type';
-import { nextReset } from '@/domain/searchDay';
-import { MAX_ALERT_THRESHOLD, Settings } from '@/domain/settings';
+import { Card } from '@/components/ui/Card';
+import { Page, Row } from '@/components/ui/layout';
+import { DISCLAIMER, PrivacyNotice } from '@/components/screen/legal';
+import { NumberField } from '@/components/ui/NumberField';
+import { Screen } from '@/components/screen/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { SectionLabel, Text } from '@/components/ui/Text';
+import { nextReset } from '@/domain/model/searchDay';
+import { MAX_ALERT_THRESHOLD, Settings } from '@/domain/model/settings';
 import { useAppDispatch, useAppSelector, useNow, useSelectorNow } from '@/store/hooks';
 import { selectAuditCredits, selectSearchesLeft, selectSlots } from '@/store/selectors';
 import { settingsChanged } from '@/store/slices/settings';
@@ -33,15 +33,15 @@ function RemainingCard(): ReactElement {
       <SectionLabel>Remaining</SectionLabel>
       {figures.map(({ testID, name, value }) => (
         <Row key={name} spread>
-          <Type>{name}</Type>
-          <Type voice="figure" testID={testID}>
+          <Text>{name}</Text>
+          <Text voice="figure" testID={testID}>
             {value}
-          </Type>
+          </Text>
         </Row>
       ))}
-      <Type voice="note">
+      <Text voice="note">
         {`Searches are as counted on this device; anyone who shares the key spends them too. They reset at ${clockTime(nextReset(useNow()))} your time.`}
-      </Type>
+      </Text>
     </Card>
   );
 }
@@ -83,7 +83,7 @@ export function SettingsScreen(): ReactElement {
         <ModelCard />
         <Card>
           <SectionLabel>About and privacy</SectionLabel>
-          <Type>{`${DISCLAIMER} Its scores are its own estimates.`}</Type>
+          <Text>{`${DISCLAIMER} Its scores are its own estimates.`}</Text>
           <PrivacyNotice />
         </Card>
       </Page>

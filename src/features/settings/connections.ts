@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { Failure } from '@/domain/failure';
-import { parsedBy } from '@/domain/inputs';
-import { isSafeAddress, parseModelAddress } from '@/domain/serverAddress';
+import { Failure } from '@/domain/model/failure';
+import { parsedBy } from '@/domain/input/inputs';
+import { isSafeAddress, parseModelAddress } from '@/domain/input/serverAddress';
 import { createChatModel } from '@/services/textModel/chatModel';
 import { createYouTubeRequests } from '@/services/videoData/youtubeRequests';
 import type { AppThunk } from '@/store/createApp';

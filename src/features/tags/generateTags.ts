@@ -1,6 +1,6 @@
-import type { EntryOf } from '@/domain/history';
-import type { SearchScope } from '@/domain/keywordRun';
-import { tagsThatFit } from '@/domain/tagLimit';
+import type { EntryOf } from '@/domain/model/history';
+import type { SearchScope } from '@/domain/model/keywordRun';
+import { tagsThatFit } from '@/domain/metadata/tagLimit';
 import type { AppThunk } from '@/store/createApp';
 import type { Draft } from '@/store/newEntry';
 import { isPresent } from '@/utils/collections';

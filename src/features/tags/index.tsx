@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/Notice';
-import { TagPicker } from '@/components/TagPicker';
-import type { ResultProps, Tool, ToolScreenProps } from '@/components/tool';
-import { ToolScreen } from '@/components/ToolScreen';
-import { useToolField } from '@/components/useToolField';
-import { useToolRun } from '@/components/useToolRun';
-import { searchInput } from '@/domain/inputs';
+import { Notice } from '@/components/ui/Notice';
+import { TagPicker } from '@/components/tool/TagPicker';
+import type { ResultProps, Tool, ToolScreenProps } from '@/components/tool/types';
+import { ToolScreen } from '@/components/tool/ToolScreen';
+import { useToolField } from '@/components/tool/useToolField';
+import { useToolRun } from '@/components/tool/useToolRun';
+import { searchInput } from '@/domain/input/inputs';
 import { useSearchScope } from '@/navigation/hooks';
 import { counted } from '@/utils/format';
 

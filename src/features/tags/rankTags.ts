@@ -1,5 +1,5 @@
-import { pasteableTag } from '@/domain/tagLimit';
-import type { Video } from '@/domain/video';
+import { pasteableTag } from '@/domain/metadata/tagLimit';
+import type { Video } from '@/domain/model/video';
 import { uniqueBy } from '@/utils/collections';
 import { lowerCase, tidy } from '@/utils/text';
 

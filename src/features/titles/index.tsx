@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from 'react';
 
-import { IconButton } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/layout';
-import { AUTHOR_NOTES, ResultFrame } from '@/components/ResultFrame';
-import { Segmented } from '@/components/Segmented';
-import type { ResultProps, Tool, ToolScreenProps } from '@/components/tool';
-import { ToolScreen } from '@/components/ToolScreen';
-import { Type } from '@/components/Type';
-import { useTakeAway } from '@/components/useTakeAway';
-import { useToolField } from '@/components/useToolField';
-import { useToolRun } from '@/components/useToolRun';
-import { Tone } from '@/domain/history';
-import { topicInput } from '@/domain/inputs';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/layout';
+import { AUTHOR_NOTES, ResultFrame } from '@/components/tool/ResultFrame';
+import { Segmented } from '@/components/ui/Segmented';
+import type { ResultProps, Tool, ToolScreenProps } from '@/components/tool/types';
+import { ToolScreen } from '@/components/tool/ToolScreen';
+import { Text } from '@/components/ui/Text';
+import { useCopyAndShare } from '@/components/tool/useCopyAndShare';
+import { useToolField } from '@/components/tool/useToolField';
+import { useToolRun } from '@/components/tool/useToolRun';
+import { Tone } from '@/domain/model/history';
+import { topicInput } from '@/domain/input/inputs';
 import { dotted } from '@/utils/format';
 
 import { generateTitles } from './generateTitles';
@@ -20,25 +20,25 @@ import { generateTitles } from './generateTitles';
 const TONES = Tone.options.map((tone) => ({ value: tone, label: tone }));
 
 function TitlesResult({ entry: { output } }: ResultProps<'titles'>): ReactElement {
-  const { copy } = useTakeAway();
+  const { copy } = useCopyAndShare();
   return (
     <ResultFrame
       sample={false}
       copyText={output.titles.map(({ text }) => text).join('\n')}
       credit="Stars are a rule of thumb: one to start, and one each for a number, a power word, 40–70 characters, a bracket and the keyword in the first 40."
     >
-      <Type voice="note">{`${output.tone} tone. ${AUTHOR_NOTES[output.author]}`}</Type>
+      <Text voice="note">{`${output.tone} tone. ${AUTHOR_NOTES[output.author]}`}</Text>
       {output.titles.map(({ text, stars, merits }) => (
         <Card key={text} testID="title-row" style={{ paddingRight: 0 }}>
           <Row gap={0}>
             <Column fill gap={3}>
-              <Type selectable voice="name" testID="title-text">
+              <Text selectable voice="name" testID="title-text">
                 {text}
-              </Type>
-              <Type role="img" aria-label={`${stars} of 5 stars`} color="accentText">
+              </Text>
+              <Text role="img" aria-label={`${stars} of 5 stars`} color="accentText">
                 {'★'.repeat(stars).padEnd(5, '☆')}
-              </Type>
-              {merits.length > 0 && <Type voice="measure">{dotted(...merits)}</Type>}
+              </Text>
+              {merits.length > 0 && <Text voice="measure">{dotted(...merits)}</Text>}
             </Column>
             <IconButton icon="copy-outline" label={`Copy ${text}`} onPress={() => copy(text)} />
           </Row>

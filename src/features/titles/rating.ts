@@ -1,4 +1,4 @@
-import { wordsOf } from '@/domain/words';
+import { wordsOf } from '@/domain/language/words';
 import { listOf } from '@/utils/collections';
 import { characterCount, fold } from '@/utils/text';
 

@@ -1,4 +1,4 @@
-import type { Tone } from '@/domain/history';
+import type { Tone } from '@/domain/model/history';
 
 export interface ToneTemplates {
   /** Around a thing or an activity: "iPhone 17", "Home Workout". */

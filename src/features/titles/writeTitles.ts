@@ -1,8 +1,8 @@
-import type { Tone } from '@/domain/history';
-import { withSafeBrackets } from '@/domain/phrase';
-import { inTitleCase, shortened } from '@/domain/prose';
-import { shapeOf } from '@/domain/topicShape';
-import { isLatinScript } from '@/domain/variations';
+import type { Tone } from '@/domain/model/history';
+import { withSafeBrackets } from '@/domain/input/phrase';
+import { inTitleCase, shortened } from '@/domain/language/prose';
+import { shapeOf } from '@/domain/language/topicShape';
+import { isLatinScript } from '@/domain/language/variations';
 import { uniqueBy } from '@/utils/collections';
 import { characterCount, fold } from '@/utils/text';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CardButton } from '@/components/Card';
-import { IconTile } from '@/components/Icon';
-import { Column, Page, Row } from '@/components/layout';
-import { ConsentLine, DISCLAIMER } from '@/components/legal';
-import { Screen } from '@/components/Screen';
-import { Type } from '@/components/Type';
+import { CardButton } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { Column, Page, Row } from '@/components/ui/layout';
+import { ConsentLine, DISCLAIMER } from '@/components/screen/legal';
+import { Screen } from '@/components/screen/Screen';
+import { Text } from '@/components/ui/Text';
 import { useMoves } from '@/navigation/hooks';
 import { useAppSelector } from '@/store/hooks';
 import { selectSlotsInWords } from '@/store/selectors';
@@ -20,8 +20,8 @@ const ALL = Object.values(TOOLS);
 function Caption({ name, blurb }: { name: string; blurb: string }): ReactElement {
   return (
     <Column gap={0} style={styles.caption}>
-      <Type voice="name">{name}</Type>
-      <Type voice="note">{blurb}</Type>
+      <Text voice="name">{name}</Text>
+      <Text voice="note">{blurb}</Text>
     </Column>
   );
 }
@@ -58,9 +58,9 @@ export function HomeScreen(): ReactElement {
             <Caption name="Rank Tracker" blurb={slots} />
           </Row>
         </CardButton>
-        <Type voice="note" centered>
+        <Text voice="note" centered>
           {DISCLAIMER}
-        </Type>
+        </Text>
         <ConsentLine />
       </Page>
     </Screen>

@@ -1,7 +1,7 @@
 import { createElement, type ReactElement } from 'react';
 
-import type { Tool } from '@/components/tool';
-import type { EntryOf, ToolId } from '@/domain/history';
+import type { Tool } from '@/components/tool/types';
+import type { EntryOf, ToolId } from '@/domain/model/history';
 import { auditTool } from '@/features/audit';
 import { descriptionTool } from '@/features/description';
 import { extractorTool } from '@/features/extractor';

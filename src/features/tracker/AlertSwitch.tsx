@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { Platform, Switch } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/layout';
-import { Notice } from '@/components/Notice';
-import { Type } from '@/components/Type';
-import { RANK_DEPTH, type TrackedItem } from '@/domain/tracking';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { RANK_DEPTH, type TrackedItem } from '@/domain/model/tracking';
 import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
 import { alertsSet } from '@/store/slices/tracker';
 import { usePalette } from '@/theme/useTheme';
@@ -31,8 +31,8 @@ export function AlertSwitch({ item }: { item: TrackedItem }): ReactElement {
     <Card>
       <Row>
         <Column fill gap={2}>
-          <Type voice="control">Rank alerts</Type>
-          <Type voice="note">{`For a move of ${counted(threshold, 'position')} or more, or into or out of the top ${RANK_DEPTH}.`}</Type>
+          <Text voice="control">Rank alerts</Text>
+          <Text voice="note">{`For a move of ${counted(threshold, 'position')} or more, or into or out of the top ${RANK_DEPTH}.`}</Text>
         </Column>
         <Switch
           testID="tracker-alerts"

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Column, Row } from '@/components/layout';
-import { Thumbnail } from '@/components/Thumbnail';
-import { Type } from '@/components/Type';
-import type { TrackedItem } from '@/domain/tracking';
+import { Column, Row } from '@/components/ui/layout';
+import { Thumbnail } from '@/components/ui/Thumbnail';
+import { Text } from '@/components/ui/Text';
+import type { TrackedItem } from '@/domain/model/tracking';
 import { dateAndTime, dotted } from '@/utils/format';
 
 import { lastMovement, UNRANKED } from './rankChange';
@@ -28,26 +28,26 @@ export function ItemSummary({ item }: { item: TrackedItem }): ReactElement {
       <Row gap={12}>
         <Thumbnail videoId={item.videoId} url={item.thumbnailUrl} />
         <Column fill gap={1}>
-          <Type voice="name">{item.keyword}</Type>
-          <Type voice="note" numberOfLines={1}>
+          <Text voice="name">{item.keyword}</Text>
+          <Text voice="note" numberOfLines={1}>
             {item.videoTitle}
-          </Type>
+          </Text>
         </Column>
       </Row>
       <Row>
         <Row fill wrap gap={8}>
-          <Type testID="tracker-rank" voice={item.lastRank === null ? 'body' : 'bigFigure'}>
+          <Text testID="tracker-rank" voice={item.lastRank === null ? 'body' : 'bigFigure'}>
             {item.lastRank === null ? UNRANKED : `#${item.lastRank}`}
-          </Type>
+          </Text>
           {move && (
-            <Type voice="figure" color={move.isGain ? 'good' : 'bad'}>
+            <Text voice="figure" color={move.isGain ? 'good' : 'bad'}>
               {move.mark}
-            </Type>
+            </Text>
           )}
         </Row>
         <Sparkline checks={item.checks} />
       </Row>
-      <Type voice="measure">{checkedLine(item)}</Type>
+      <Text voice="measure">{checkedLine(item)}</Text>
     </Column>
   );
 }

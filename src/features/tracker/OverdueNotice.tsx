@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { FailureNotice } from '@/components/failures';
-import { Column } from '@/components/layout';
-import { SectionLabel } from '@/components/Type';
-import { isDailyCheckDue } from '@/domain/tracking';
+import { FailureNotice } from '@/components/screen/failures';
+import { Column } from '@/components/ui/layout';
+import { SectionLabel } from '@/components/ui/Text';
+import { isDailyCheckDue } from '@/domain/model/tracking';
 import { useAppDispatch, useAppSelector, useSelectorNow } from '@/store/hooks';
 import { selectTrackedItems } from '@/store/selectors';
 import { countWhere } from '@/utils/collections';

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { Column, Row } from '@/components/layout';
-import { Type } from '@/components/Type';
-import type { RankCheck } from '@/domain/tracking';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import type { RankCheck } from '@/domain/model/tracking';
 import { usePalette } from '@/theme/useTheme';
 import { isPresent } from '@/utils/collections';
 import { counted, shortDate } from '@/utils/format';
@@ -56,7 +56,7 @@ export function Sparkline({ checks }: Props): ReactElement {
 export function RankChart({ checks }: Props): ReactElement {
   const [width, setWidth] = useState(0);
   const ranks = checks.map(({ rank }) => rank).filter(isPresent);
-  if (ranks.length === 0) return <Type voice="note">{`${UNRANKED} at any check so far.`}</Type>;
+  if (ranks.length === 0) return <Text voice="note">{`${UNRANKED} at any check so far.`}</Text>;
   const scale = [...new Set([Math.min(...ranks), Math.max(...ranks)])];
   const dates = [
     ...new Set([checks[0], checks.at(-1)].filter(isPresent).map(({ checkedAt }) => shortDate(checkedAt))),
@@ -68,7 +68,7 @@ export function RankChart({ checks }: Props): ReactElement {
           style={{ height: CHART_HEIGHT, justifyContent: scale.length > 1 ? 'space-between' : 'center' }}
         >
           {scale.map((rank) => (
-            <Type key={rank} voice="measure">{`#${rank}`}</Type>
+            <Text key={rank} voice="measure">{`#${rank}`}</Text>
           ))}
         </Column>
         <Column fill onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -77,9 +77,9 @@ export function RankChart({ checks }: Props): ReactElement {
       </Row>
       <Row spread>
         {dates.map((date) => (
-          <Type key={date} voice="measure">
+          <Text key={date} voice="measure">
             {date}
-          </Type>
+          </Text>
         ))}
       </Row>
     </Column>

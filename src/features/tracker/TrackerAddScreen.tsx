@@ -6,22 +6,22 @@ import { Keyboard } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { z } from 'zod';
 
-import { Button } from '@/components/Button';
-import { FailureNotice } from '@/components/failures';
-import { FormField } from '@/components/FormField';
-import { Page, Pinned, Row } from '@/components/layout';
-import { Notice } from '@/components/Notice';
-import { Placard } from '@/components/Placard';
-import { RewardOffer } from '@/components/RewardOffer';
-import { SampleSuggestions } from '@/components/SampleSuggestions';
-import { Screen } from '@/components/Screen';
-import { SearchesLeft } from '@/components/SearchesLeft';
-import { Type } from '@/components/Type';
-import { failureKindOf } from '@/domain/failure';
-import { searchInput, videoLinkInput } from '@/domain/inputs';
-import { nameOf, REGIONS } from '@/domain/locales';
-import { MAX_SLOTS } from '@/domain/quota';
-import { MAX_SEARCHES_PER_CHECK } from '@/domain/tracking';
+import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/screen/failures';
+import { FormField } from '@/components/ui/FormField';
+import { Page, Pinned, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { RewardOffer } from '@/components/screen/RewardOffer';
+import { SampleSuggestions } from '@/components/tool/SampleSuggestions';
+import { Screen } from '@/components/screen/Screen';
+import { SearchesLeft } from '@/components/screen/SearchesLeft';
+import { Text } from '@/components/ui/Text';
+import { failureKindOf } from '@/domain/model/failure';
+import { searchInput, videoLinkInput } from '@/domain/input/inputs';
+import { nameOf, REGIONS } from '@/domain/language/locales';
+import { MAX_SLOTS } from '@/domain/model/quota';
+import { MAX_SEARCHES_PER_CHECK } from '@/domain/model/tracking';
 import { useAppNavigation, useSearchScope, useToolParams } from '@/navigation/hooks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSlots, selectSlotsInWords } from '@/store/selectors';
@@ -44,7 +44,7 @@ function SlotLimit({ available }: { available: number }): ReactElement {
       body="Earn another slot for good, or delete an item to free one."
     />
   ) : (
-    <Placard
+    <StateMessage
       icon="lock-closed-outline"
       title={title}
       body={`${MAX_SLOTS} is the most that the Tracker holds. Delete an item to free a slot.`}
@@ -90,7 +90,7 @@ export function TrackerAddScreen(): ReactElement {
         <>
           <Page gap={16}>
             <Row spread>
-              <Type voice="measure">{slots}</Type>
+              <Text voice="measure">{slots}</Text>
               <SearchesLeft />
             </Row>
             <FormField

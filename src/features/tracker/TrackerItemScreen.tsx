@@ -2,18 +2,18 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { Button, IconButton } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { FailureNotice } from '@/components/failures';
-import { Page, Pinned, Row } from '@/components/layout';
-import { Placard } from '@/components/Placard';
-import { SampleNotice } from '@/components/ResultFrame';
-import { Screen } from '@/components/Screen';
-import { SectionLabel, Type } from '@/components/Type';
-import { useTakeAway } from '@/components/useTakeAway';
-import { failureKindOf } from '@/domain/failure';
-import { manualCheckWait, type TrackedItem } from '@/domain/tracking';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
+import { FailureNotice } from '@/components/screen/failures';
+import { Page, Pinned, Row } from '@/components/ui/layout';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { SampleNotice } from '@/components/tool/ResultFrame';
+import { Screen } from '@/components/screen/Screen';
+import { SectionLabel, Text } from '@/components/ui/Text';
+import { useCopyAndShare } from '@/components/tool/useCopyAndShare';
+import { failureKindOf } from '@/domain/model/failure';
+import { manualCheckWait, type TrackedItem } from '@/domain/model/tracking';
 import { useMoves } from '@/navigation/hooks';
 import type { StackParams } from '@/navigation/routes';
 import { useAppDispatch, useAppSelector, useNow } from '@/store/hooks';
@@ -31,7 +31,7 @@ const TITLE = 'Tracked video';
 function ItemDetail({ item }: { item: TrackedItem }): ReactElement {
   const dispatch = useAppDispatch();
   const moves = useMoves();
-  const { copy, share } = useTakeAway(item.source === 'sample');
+  const { copy, share } = useCopyAndShare(item.source === 'sample');
   const [isDeleting, setDeleting] = useState(false);
   const checking = useMutation({ mutationFn: () => dispatch(checkNow(item.id)) });
   const nextCheck = manualCheckWait(item, useNow());
@@ -67,15 +67,15 @@ function ItemDetail({ item }: { item: TrackedItem }): ReactElement {
         </Card>
         <AlertSwitch item={item} />
         {item.source === 'live' && (
-          <Type voice="note" centered>
+          <Text voice="note" centered>
             {RESULTS_VARY}
-          </Type>
+          </Text>
         )}
       </Page>
       <Pinned gap={6} style={{ paddingTop: 10 }}>
         {checking.error && <FailureNotice kind={failureKindOf(checking.error)} />}
         {nextCheck && (
-          <Type voice="note">{`One manual check an hour. The next is at ${clockTime(nextCheck)}.`}</Type>
+          <Text voice="note">{`One manual check an hour. The next is at ${clockTime(nextCheck)}.`}</Text>
         )}
         <Row wrap gap={8}>
           <Button
@@ -123,7 +123,7 @@ export function TrackerItemScreen({
   if (item) return <ItemDetail item={item} />;
   return (
     <Screen title={TITLE}>
-      <Placard
+      <StateMessage
         icon="trending-up-outline"
         title="No longer tracked"
         body="This item was deleted. The Tracker tab has the rest."

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { CardButton } from '@/components/Card';
-import { Page, Pinned } from '@/components/layout';
-import { Placard } from '@/components/Placard';
-import { Screen } from '@/components/Screen';
-import { Type } from '@/components/Type';
+import { Button } from '@/components/ui/Button';
+import { CardButton } from '@/components/ui/Card';
+import { Page, Pinned } from '@/components/ui/layout';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { Screen } from '@/components/screen/Screen';
+import { Text } from '@/components/ui/Text';
 import { useMoves } from '@/navigation/hooks';
 import { useAppSelector } from '@/store/hooks';
 import { selectSlotsInWords, selectTrackedItems } from '@/store/selectors';
@@ -24,7 +24,7 @@ export function TrackerListScreen(): ReactElement {
       action={<Button testID="tracker-add" icon="add" label="Add" onPress={() => moves.open('trackerAdd')} />}
     >
       <Pinned>
-        <Type voice="measure">{slots}</Type>
+        <Text voice="measure">{slots}</Text>
       </Pinned>
       <Page>
         <OverdueNotice />
@@ -39,15 +39,15 @@ export function TrackerListScreen(): ReactElement {
           </CardButton>
         ))}
         {items.length === 0 ? (
-          <Placard
+          <StateMessage
             icon="trending-up-outline"
             title="Nothing tracked yet"
             body="Add a video and a keyword, and its rank is checked once a day."
           />
         ) : (
-          <Type voice="note" centered>
+          <Text voice="note" centered>
             {RESULTS_VARY}
-          </Type>
+          </Text>
         )}
       </Page>
     </Screen>

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 
-import { type FailureKind, failureKindOf, isPassing } from '@/domain/failure';
-import { isDailyCheckDue, manualCheckWait, type TrackedItem } from '@/domain/tracking';
+import { type FailureKind, failureKindOf, isPassing } from '@/domain/model/failure';
+import { isDailyCheckDue, manualCheckWait, type TrackedItem } from '@/domain/model/tracking';
 import type { AppThunk } from '@/store/createApp';
 import { selectTrackedItems } from '@/store/selectors';
 import { dailyCheckFailureSet } from '@/store/slices/session';

@@ -1,4 +1,4 @@
-import type { Rank } from '@/domain/tracking';
+import type { Rank } from '@/domain/model/tracking';
 import { isPresent } from '@/utils/collections';
 
 export interface Plot {

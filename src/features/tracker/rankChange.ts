@@ -1,4 +1,4 @@
-import { type Rank, RANK_DEPTH, type TrackedItem } from '@/domain/tracking';
+import { type Rank, RANK_DEPTH, type TrackedItem } from '@/domain/model/tracking';
 
 export const UNRANKED = `Not in the top ${RANK_DEPTH}`;
 

@@ -1,5 +1,5 @@
-import { MAX_SEARCHES_PER_CHECK, type Rank, RANK_DEPTH, type TrackedItem } from '@/domain/tracking';
-import type { SearchPage } from '@/domain/video';
+import { MAX_SEARCHES_PER_CHECK, type Rank, RANK_DEPTH, type TrackedItem } from '@/domain/model/tracking';
+import type { SearchPage } from '@/domain/model/video';
 import type { VideoData } from '@/services/videoData/types';
 import { isWithin, MINUTE_MS } from '@/utils/time';
 

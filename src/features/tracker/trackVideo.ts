@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
-import { Failure } from '@/domain/failure';
-import type { SearchScope } from '@/domain/keywordRun';
-import { type TrackedItem, withCheck } from '@/domain/tracking';
+import { Failure } from '@/domain/model/failure';
+import type { SearchScope } from '@/domain/model/keywordRun';
+import { type TrackedItem, withCheck } from '@/domain/model/tracking';
 import type { AppThunk } from '@/store/createApp';
 import { vacantSlots } from '@/store/persistence';
 import { selectSlots, selectTrackedItems } from '@/store/selectors';

@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 
-import { nearestLocale } from '@/domain/locales';
-import type { SearchLocale } from '@/domain/video';
+import { nearestLocale } from '@/domain/language/locales';
+import type { SearchLocale } from '@/domain/model/video';
 
 export function deviceLocale(): SearchLocale {
   const [{ languageTag, regionCode }] = getLocales();

@@ -1,4 +1,4 @@
-import { EntryHeading, entryKey, HistoryEntry } from '@/domain/history';
+import { EntryHeading, entryKey, HistoryEntry } from '@/domain/model/history';
 import { fold } from '@/utils/text';
 import { pause } from '@/utils/time';
 

@@ -1,8 +1,8 @@
 import axios, { type AxiosResponse, isAxiosError } from 'axios';
 import { z } from 'zod';
 
-import { isSafeAddress } from '@/domain/serverAddress';
-import type { ModelSettings } from '@/domain/settings';
+import { isSafeAddress } from '@/domain/input/serverAddress';
+import type { ModelSettings } from '@/domain/model/settings';
 
 import { parseAnswer } from './parseAnswer';
 import { ModelFailure, type TextModel } from './types';

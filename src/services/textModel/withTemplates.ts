@@ -1,4 +1,4 @@
-import type { Author } from '@/domain/history';
+import type { Author } from '@/domain/model/history';
 
 import type { TextModel } from './types';
 

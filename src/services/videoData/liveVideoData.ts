@@ -2,7 +2,7 @@ import DataLoader from 'dataloader';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
-import { Channel, Count, SearchPage, Upload, Video } from '@/domain/video';
+import { Channel, Count, SearchPage, Upload, Video } from '@/domain/model/video';
 import type { Cacheable, ResponseCache } from '@/services/responseCache';
 import { isPresent } from '@/utils/collections';
 

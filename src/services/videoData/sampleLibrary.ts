@@ -1,5 +1,5 @@
-import type { Channel, Upload } from '@/domain/video';
-import { indexText, shareFound, termsOf, type TextIndex } from '@/domain/words';
+import type { Channel, Upload } from '@/domain/model/video';
+import { indexText, shareFound, termsOf, type TextIndex } from '@/domain/language/words';
 import { scatter } from '@/utils/numbers';
 import { capitalize } from '@/utils/text';
 import { DAY_MS, toIso } from '@/utils/time';

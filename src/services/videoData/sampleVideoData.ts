@@ -1,5 +1,5 @@
-import { Failure, type FailureKind } from '@/domain/failure';
-import type { Upload } from '@/domain/video';
+import { Failure, type FailureKind } from '@/domain/model/failure';
+import type { Upload } from '@/domain/model/video';
 import { isPresent } from '@/utils/collections';
 import { once } from '@/utils/once';
 import { toIso } from '@/utils/time';

@@ -1,5 +1,5 @@
-import type { ChannelRef } from '@/domain/links';
-import type { Channel, SearchLocale, SearchPage, Upload, Video } from '@/domain/video';
+import type { ChannelRef } from '@/domain/input/links';
+import type { Channel, SearchLocale, SearchPage, Upload, Video } from '@/domain/model/video';
 
 /** A page of 50 costs the same as a page of 5, so every search asks for all that it may. */
 export const PAGE_SIZE = 50;

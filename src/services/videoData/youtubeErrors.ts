@@ -1,7 +1,7 @@
 import type { AxiosResponse } from 'axios';
 import { z } from 'zod';
 
-import type { FailureKind } from '@/domain/failure';
+import type { FailureKind } from '@/domain/model/failure';
 
 const ErrorBody = z.object({
   error: z.object({

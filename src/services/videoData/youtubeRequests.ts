@@ -2,9 +2,9 @@ import axios, { isAxiosError } from 'axios';
 import axiosRetry from 'axios-retry';
 import type { z } from 'zod';
 
-import { Failure } from '@/domain/failure';
-import { isSafeAddress } from '@/domain/serverAddress';
-import type { Upload } from '@/domain/video';
+import { Failure } from '@/domain/model/failure';
+import { isSafeAddress } from '@/domain/input/serverAddress';
+import type { Upload } from '@/domain/model/video';
 import { isPresent, uniqueBy } from '@/utils/collections';
 import { parseUrl } from '@/utils/parse';
 import { toIso } from '@/utils/time';

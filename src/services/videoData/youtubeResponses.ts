@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { Timestamp } from '@/domain/video';
+import { Timestamp } from '@/domain/model/video';
 
 // Each schema sits beside the `fields` that ask for just what it reads.
 

@@ -2,9 +2,9 @@ import { AndroidStorage } from '@test/AndroidStorage';
 import { NOW, row, tagsEntry, trackedItem } from '@test/builders';
 import { testApi, testApp } from '@test/testApp';
 
-import { entryKey } from '@/domain/history';
-import { unscoredRow } from '@/domain/keywordRun';
-import { startRun } from '@/features/keywords/runActions';
+import { entryKey } from '@/domain/model/history';
+import { unscoredRow } from '@/domain/model/keywordRun';
+import { startRun } from '@/features/keywords/run/runActions';
 import { runDailyChecks } from '@/features/tracker/checks';
 import { CACHE_CAPACITY } from '@/services/storage/cacheRows';
 import { HOUR_MS } from '@/utils/time';

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { entryKey, type EntryOf } from '@/domain/history';
-import type { KeywordRun } from '@/domain/keywordRun';
+import { entryKey, type EntryOf } from '@/domain/model/history';
+import type { KeywordRun } from '@/domain/model/keywordRun';
 
 export interface OpenRun {
   entry: EntryOf<'keywords'>;

@@ -7,7 +7,7 @@ import {
   FREE_SLOTS,
   MAX_SLOTS,
   type Quota,
-} from '@/domain/quota';
+} from '@/domain/model/quota';
 
 const initialState: Quota = { auditCreditsToday: FREE_AUDITS, auditDate: '', bonusSlots: 0 };
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type RecentSeed, scopedKey } from '@/domain/keywordRun';
+import { type RecentSeed, scopedKey } from '@/domain/model/keywordRun';
 import { uniqueBy } from '@/utils/collections';
 
 const SEEDS_KEPT = 12;

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type SearchTally, tallyOn } from '@/domain/searchDay';
+import { type SearchTally, tallyOn } from '@/domain/model/searchDay';
 
 const initialState: SearchTally = { day: '', used: 0, refused: false };
 

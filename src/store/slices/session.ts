@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { FailureKind } from '@/domain/failure';
-import type { DataSource } from '@/domain/video';
+import type { FailureKind } from '@/domain/model/failure';
+import type { DataSource } from '@/domain/model/video';
 import type { StorageTrouble } from '@/services/storage/rowStore';
 
 interface Session {

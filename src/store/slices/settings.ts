@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { defaultSettings, type Settings } from '@/domain/settings';
+import { defaultSettings, type Settings } from '@/domain/model/settings';
 
 export const settingsSlice = createSlice({
   name: 'settings',

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type KeywordRow, scopedKey, type SearchScope, type ShortlistItem } from '@/domain/keywordRun';
+import { type KeywordRow, scopedKey, type SearchScope, type ShortlistItem } from '@/domain/model/keywordRun';
 
 const initialState: Record<string, ShortlistItem> = {};
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type RankCheck, slotKey, type TrackedItem, withCheck } from '@/domain/tracking';
+import { type RankCheck, slotKey, type TrackedItem, withCheck } from '@/domain/model/tracking';
 
 type Items = Record<string, TrackedItem>;
 

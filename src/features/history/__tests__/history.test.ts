@@ -1,7 +1,7 @@
 import { tagsEntry } from '@test/builders';
 import { testApp } from '@test/testApp';
 
-import { entryKey } from '@/domain/history';
+import { entryKey } from '@/domain/model/history';
 
 import { findEntries } from '../findEntries';
 

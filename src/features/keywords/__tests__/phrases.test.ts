@@ -3,9 +3,9 @@ import { testApp } from '@test/testApp';
 
 import { createFixedModel } from '@/services/textModel/fixedModel';
 
-import { evidenceFrom } from '../evidence';
-import { modelIdeas, videoIdeas } from '../expansions';
-import { minePhrases } from '../minePhrases';
+import { evidenceFrom } from '../scoring/evidence';
+import { modelIdeas, videoIdeas } from '../ideas/expansions';
+import { minePhrases } from '../ideas/minePhrases';
 
 const by = (channelTitle, title, ...tags) => upload({ channelId: channelTitle, channelTitle, title, tags });
 

@@ -3,7 +3,7 @@ import { createEndlessCatalogue } from '@test/endlessCatalogue';
 import { testApi, testApp } from '@test/testApp';
 import { REFUSALS } from '@test/youtubeErrors';
 
-import { entryKey } from '@/domain/history';
+import { entryKey } from '@/domain/model/history';
 import { generateTags } from '@/features/tags/generateTags';
 import { trackVideo } from '@/features/tracker/trackVideo';
 import { selectSearchesLeft } from '@/store/selectors';
@@ -11,7 +11,7 @@ import { settingsChanged } from '@/store/slices/settings';
 import { itemTracked } from '@/store/slices/tracker';
 import { HOUR_MS } from '@/utils/time';
 
-import { addIdea, completeRun, startRun, stopRun } from '../runActions';
+import { addIdea, completeRun, startRun, stopRun } from '../run/runActions';
 
 let api;
 let app;

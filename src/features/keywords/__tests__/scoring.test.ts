@@ -1,9 +1,9 @@
 import { evidenceOf, ranked } from '@test/builders';
 import fc from 'fast-check';
 
-import { scoresOf } from '../assessment';
-import { GOOD_FROM, isWithinReach, opportunityOf } from '../opportunity';
-import { bandOf, competitionOf, isSkewed, volumeOf } from '../scoring';
+import { scoresOf } from '../scoring/assessment';
+import { GOOD_FROM, isWithinReach, opportunityOf } from '../scoring/opportunity';
+import { bandOf, competitionOf, isSkewed, volumeOf } from '../scoring/specFigures';
 
 const viewed = (...counts) => counts.map((views) => ranked({ views }));
 const five = (changes = {}) => Array(5).fill(ranked(changes));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { afterTap, DEFAULT_SORT, isAscending, SORT_KEYS, sortRows } from '../sorting';
+import { afterTap, DEFAULT_SORT, isAscending, SORT_KEYS, sortRows } from '../scoring/sorting';
 
 const figure = fc.nat(4);
 const rows = fc

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { Tone } from '@/domain/history';
+import { Tone } from '@/domain/model/history';
 
 import { rateTitle } from '../rating';
 import { writeTitles } from '../writeTitles';
