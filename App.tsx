@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { AppRoot } from '@/shell/AppRoot';
 import { startApp } from '@/shell/startApp';
-import type { App as StartedApp } from '@/store/createApp';
+import type { App as StartedApp } from '@/shell/createApp';
 import { FONT_ASSETS } from '@/theme/typography';
 
 void SplashScreen.preventAutoHideAsync();

@@ -8,7 +8,7 @@ const shared = {
 
 // Published as ES modules, which Jest must compile.
 const COMPILED =
-  'p-limit|yocto-queue|stemmer|immer|@reduxjs|react-redux|react-error-boundary|@shopify/flash-list|@hookform|(jest-)?react-native|@react-native|@react-navigation|standard-navigation|expo|@expo';
+  'p-limit|p-retry|is-network-error|yocto-queue|stemmer|immer|@reduxjs|react-redux|react-error-boundary|@shopify/flash-list|@hookform|(jest-)?react-native|@react-native|@react-navigation|standard-navigation|expo|@expo';
 const transformIgnorePatterns = [`node_modules/(?!(${COMPILED}))`];
 
 const phone = (platform) => ({

@@ -3,7 +3,7 @@ import { DATA_KEY } from '@test/builders';
 import { expect, expectScored, test, withModel } from './fixtures';
 
 const PARAMS =
-  'part fields key type q maxResults regionCode relevanceLanguage pageToken id forHandle playlistId'.split(
+  'part fields key type q maxResults maxHeight regionCode relevanceLanguage pageToken id forHandle playlistId'.split(
     ' ',
   );
 

@@ -15,6 +15,7 @@ export function upload(changes: Partial<Upload> = {}): Upload {
     channelTitle: 'Someone',
     publishedAt: NOW,
     thumbnailUrl: null,
+    kind: 'long',
     tags: [],
     description: '',
     views: 1000,

@@ -26,13 +26,14 @@ export function createEndlessCatalogue(tagsPerVideo = 20): Catalogue {
       uploadsPlaylistId: `UU${channelId.slice(2)}`,
     });
     const views = Math.round(10 ** (3 + scatter(id) * 4));
-    const video = {
+    const video: Upload = {
       id,
       title: `The ${query} ${word(id)} that nobody shows you (${word(channelId)} edition)`,
       channelId,
       channelTitle: `Channel ${id}`,
       publishedAt: toIso(Date.now() - scatter(`${id} age`) * 1500 * DAY_MS),
       thumbnailUrl: null,
+      kind: 'long',
       tags: Array.from(
         { length: tagsPerVideo },
         (_, index) => `${index % 2 ? query : word(`${id}${index}a`)} ${word(`${id}${index}`)}`,

@@ -7,7 +7,7 @@ import type { Ads } from '@/services/ads';
 import { notifier } from '@/services/device/notifier';
 import { vault } from '@/services/device/vault';
 import { AppRoot } from '@/shell/AppRoot';
-import { type App, createApp } from '@/store/createApp';
+import { type App, createApp } from '@/shell/createApp';
 
 import { AndroidStorage } from './AndroidStorage';
 

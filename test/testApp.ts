@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { RewardOutcome } from '@/services/ads';
-import { type App, createApp } from '@/store/createApp';
+import { type App, createApp } from '@/shell/createApp';
 
 import { AndroidStorage } from './AndroidStorage';
 import { DATA_KEY } from './builders';

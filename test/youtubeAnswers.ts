@@ -34,17 +34,19 @@ function search({ q = '', pageToken = '0', maxResults = '5' }: Params, { catalog
 }
 
 function videoItem(
-  { id, views, likes, comments, thumbnailUrl, tags, description, ...snippet }: Upload,
+  { id, kind, views, likes, comments, thumbnailUrl, tags, description, ...snippet }: Upload,
   fields = '',
 ): object {
   return {
     id,
     snippet: {
       ...snippet,
+      liveBroadcastContent: kind === 'unaired' ? 'upcoming' : 'none',
       tags: tags.length > 0 ? tags : undefined,
       description: fields.includes('description') ? description : undefined,
       thumbnails: thumbnailUrl ? { medium: { url: thumbnailUrl } } : {},
     },
+    contentDetails: kind ? { duration: { long: 'PT12M5S', short: 'PT45S', unaired: 'P0D' }[kind] } : {},
     statistics: { viewCount: text(views), likeCount: text(likes), commentCount: text(comments) },
   };
 }

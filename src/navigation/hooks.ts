@@ -11,11 +11,10 @@ import { useMemo } from 'react';
 import type { SearchScope } from '@/domain/model/keywordRun';
 import { LANGUAGES, type NamedCode, REGIONS } from '@/domain/language/locales';
 import type { SearchLocale } from '@/domain/model/video';
-import { useAppSelector } from '@/store/hooks';
+import { useAppSelector, useServices } from '@/store/hooks';
 import { selectScope } from '@/store/selectors';
 
 import type { HandOffRoute, StackParams, TabParams, ToolParams } from './routes';
-import { issueTicket } from './tickets';
 
 type Navigation = CompositeNavigationProp<
   NativeStackNavigationProp<StackParams>,
@@ -37,15 +36,16 @@ interface Moves {
 /** Each move is made only from the screen in front, so the second tap of a double tap does nothing. */
 export function useMoves(): Moves {
   const navigation = useAppNavigation();
+  const { tickets } = useServices();
   return useMemo(() => {
     const open: Moves['open'] = (...target) => navigation.isFocused() && navigation.push(...target);
     return {
       open,
-      handOff: (route, q, locale) => open(route, { q, ticket: issueTicket(), ...locale }),
+      handOff: (route, q, locale) => open(route, { q, ticket: tickets.issue(), ...locale }),
       back: () => navigation.isFocused() && navigation.goBack(),
       toTab: (tab) => navigation.navigate(tab),
     };
-  }, [navigation]);
+  }, [navigation, tickets]);
 }
 
 export function useToolParams(): ToolParams {

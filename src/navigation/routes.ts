@@ -5,7 +5,7 @@ import type { ToolId } from '@/domain/model/history';
 export interface ToolParams {
   /** Fills the main field. */
   q?: string;
-  /** Runs the tool too. See tickets.ts. */
+  /** Runs the tool too. See `Tickets`. */
   ticket?: string;
   /** Where a handed-off phrase was searched, so that its cached search serves again. */
   region?: string;

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { TapShieldHost } from '@/components/sheet/TapShield';
 import { ToastProvider } from '@/components/ui/Toast';
-import type { App } from '@/store/createApp';
+import type { App } from './createApp';
 import { ServicesContext } from '@/store/hooks';
 
 import { NavigationRoot } from './NavigationRoot';

@@ -10,8 +10,8 @@ import { type ReactElement, use, useEffect, useState } from 'react';
 import { MAX_INPUT_LENGTH } from '@/domain/input/inputs';
 import { PATHS } from '@/navigation/paths';
 import type { TabParams } from '@/navigation/routes';
-import { issueTicket } from '@/navigation/tickets';
 import { sharing } from '@/services/device/sharing';
+import { useServices } from '@/store/hooks';
 import { SchemeContext, usePalette } from '@/theme/useTheme';
 
 import { Navigator } from './Navigator';
@@ -27,6 +27,7 @@ const linking: LinkingOptions<TabParams> = {
 export function NavigationRoot({ startAtHome }: { startAtHome: boolean }): ReactElement {
   const navigation = useNavigationContainerRef<TabParams>();
   const [isReady, setReady] = useState(false);
+  const { tickets } = useServices();
   const colors = usePalette();
   const theme = {
     ...DefaultTheme,
@@ -45,10 +46,10 @@ export function NavigationRoot({ startAtHome }: { startAtHome: boolean }): React
   useEffect(() => {
     if (!isReady) return;
     return sharing.receive((text) => {
-      const params = { q: text.slice(0, MAX_INPUT_LENGTH + 1), ticket: issueTicket() };
+      const params = { q: text.slice(0, MAX_INPUT_LENGTH + 1), ticket: tickets.issue() };
       navigation.navigate('Tools', { screen: 'extract', params, initial: false });
     });
-  }, [isReady, navigation]);
+  }, [isReady, navigation, tickets]);
 
   return (
     <NavigationContainer

@@ -6,7 +6,7 @@ import { createHouseAds } from '@/features/ads/houseAds';
 import { deviceLocale } from '@/services/device/locale';
 import { notifier } from '@/services/device/notifier';
 import { vault } from '@/services/device/vault';
-import { type App, createApp } from '@/store/createApp';
+import { type App, createApp } from './createApp';
 import { once } from '@/utils/once';
 
 /** The one app that the screens and the background task share. */

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { backgroundWork } from '@/services/device/backgroundWork';
 import { runDailyChecks } from '@/features/tracker/checks';
-import type { App } from '@/store/createApp';
+import type { App } from './createApp';
 import { useAppSelector } from '@/store/hooks';
 import { selectTrackedItems } from '@/store/selectors';
 

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { MINUTE_MS } from '@/utils/time';
 
-import type { AppDispatch, Services } from './createApp';
+import type { AppDispatch, Services } from './services';
 import type { RootState } from './rootReducer';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();

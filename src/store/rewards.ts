@@ -1,7 +1,7 @@
 import { localDay } from '@/domain/model/quota';
 import type { RewardOutcome } from '@/services/ads';
 
-import type { AppThunk } from './createApp';
+import type { AppThunk } from './services';
 import { auditCreditsEarned, slotEarned } from './slices/quota';
 
 export type Reward = 'audits' | 'slot';

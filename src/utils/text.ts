@@ -25,14 +25,24 @@ export function withoutEmoji(text: string): string {
   return text.replace(EMOJI, ' ');
 }
 
-/** Lower case, without the stray dot that Turkish İ leaves behind. */
-export function lowerCase(text: string): string {
-  return text.toLowerCase().replace(/i\u0307/g, 'i');
+const TURKISH_LETTER = /[İıĞğ]/;
+
+/** Turkish pairs I with ı and İ with i. Text with its own letters is Turkish whatever the language given. */
+function isTurkish(text: string, language: string | undefined): boolean {
+  return language === 'tr' || TURKISH_LETTER.test(text);
+}
+
+export function lowerCase(text: string, language?: string): string {
+  const lettered = isTurkish(text, language) ? text.replace(/I/g, 'ı') : text;
+  return lettered.toLowerCase().replace(/i\u0307/g, 'i');
 }
 
 /** For matching that ignores case and accents. */
 export function fold(text: string): string {
-  return lowerCase(tidy(text))
+  return tidy(text)
+    .toLowerCase()
+    .replace(/ı/g, 'i')
+    .replace(/ß/g, 'ss')
     .normalize('NFD')
     .replace(/[\u0300-\u036F\u0591-\u05C7\u064B-\u065F]/g, '')
     .normalize('NFC');
@@ -43,6 +53,8 @@ export function characterCount(text: string): number {
   return [...text].length;
 }
 
-export function capitalize(text: string): string {
-  return text.replace(/^./u, (first) => first.toUpperCase());
+export function capitalize(text: string, language?: string): string {
+  return text.replace(/^./u, (first) =>
+    first === 'i' && isTurkish(text, language) ? 'İ' : first.toUpperCase(),
+  );
 }

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { firstMessage, type InputRule } from '@/domain/input/inputs';
 import { useAppNavigation, useToolParams } from '@/navigation/hooks';
-import { redeemTicket } from '@/navigation/tickets';
+import { useServices } from '@/store/hooks';
 
 export interface ToolField {
   value: string;
@@ -16,6 +16,7 @@ export interface ToolField {
 /** A tool's main field. A link fills it; only a hand-off or a share from inside the app also runs it. */
 export function useToolField<Value>(rule: InputRule<Value>, onValid: (value: Value) => void): ToolField {
   const navigation = useAppNavigation();
+  const { tickets } = useServices();
   const { q = '', ticket } = useToolParams();
   const [typed, setTyped] = useState<{ over: string; value: string; error?: string }>({ over: q, value: q });
   // A new link replaces what was typed over the last one.
@@ -31,7 +32,7 @@ export function useToolField<Value>(rule: InputRule<Value>, onValid: (value: Val
 
   const arrive = useEffectEvent((offered: string) => {
     navigation.setParams({ ticket: undefined });
-    if (redeemTicket(offered)) submit(q);
+    if (tickets.redeem(offered)) submit(q);
   });
   useEffect(() => {
     // eslint-disable-next-line react-hooks/set-state-in-effect -- arriving with a ticket is an event, and this is its only signal

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import { type FailureKind, failureKindOf } from '@/domain/model/failure';
 import { entryKey, type EntryOf, type HistoryEntry, type ToolId } from '@/domain/model/history';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import { useAppDispatch, useServices } from '@/store/hooks';
 import { type Draft, newEntry } from '@/store/newEntry';
 

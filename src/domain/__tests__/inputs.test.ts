@@ -19,7 +19,7 @@ describe('a seed', () => {
     '🏋️‍♀️home\u00A0workout',
     '\u202Bhome work\u00ADout\u202C',
     'home | -workout',
-  ])('%j is "home workout"', (typed) => expect(seedInput.parse(typed)).toBe('home workout'));
+  ])('%j is "home workout"', (typed) => expect(seedInput('en').parse(typed)).toBe('home workout'));
 
   test.each([
     ['cafe\u0301', 'café'],
@@ -29,14 +29,14 @@ describe('a seed', () => {
     ['Let’s Play', "let's play"],
     ['t-shirt c++', 't-shirt c++'],
     ['İstanbul', 'istanbul'],
-  ])('%j keeps its meaning', (typed, clean) => expect(seedInput.parse(typed)).toBe(clean));
+  ])('%j keeps its meaning', (typed, clean) => expect(seedInput('en').parse(typed)).toBe(clean));
 
   test('has 2 to 60 characters', () => {
-    expect(seedInput.parse('料理')).toBe('料理');
-    expect(seedInput.parse('𠮷'.repeat(60))).toHaveLength(120);
-    expect(refusalOf(seedInput, ' a ')).toMatch(/at least 2/);
-    expect(refusalOf(seedInput, 'a'.repeat(61))).toMatch(/at most 60/);
-    expect(refusalOf(seedInput, '???')).toMatch(/letter or digit/);
+    expect(seedInput('en').parse('料理')).toBe('料理');
+    expect(seedInput('en').parse('𠮷'.repeat(60))).toHaveLength(120);
+    expect(refusalOf(seedInput('en'), ' a ')).toMatch(/at least 2/);
+    expect(refusalOf(seedInput('en'), 'a'.repeat(61))).toMatch(/at most 60/);
+    expect(refusalOf(seedInput('en'), '???')).toMatch(/letter or digit/);
   });
 
   test('never holds a search operator, and cleaning it again changes nothing', () => {
@@ -52,7 +52,7 @@ describe('a seed', () => {
 
 test('every field refuses a megabyte as too long', () => {
   const huge = 'youtu.be/abcDEF12345 '.repeat(50_000);
-  for (const rule of [seedInput, topicInput, videoLinkInput, channelLinkInput])
+  for (const rule of [seedInput('en'), topicInput, videoLinkInput, channelLinkInput])
     expect(refusalOf(rule, huge)).toMatch(/too long/i);
 });
 
@@ -102,4 +102,14 @@ test.each([
   ['xx-AQ', 'AQ', { region: 'US', language: 'en' }],
 ])('a device in %s searches in a locale that YouTube takes', (tag, region, locale) => {
   expect(nearestLocale(tag, region)).toEqual(locale);
+});
+
+test.each([
+  ['tr', 'Irmak', 'ırmak'],
+  ['tr', 'İZMİR', 'izmir'],
+  ['tr', 'KADIN SAĞLIĞI', 'kadın sağlığı'],
+  ['en', 'KADIN SAĞLIĞI', 'kadın sağlığı'],
+  ['en', 'IRON MAN', 'iron man'],
+])('with the language %s, %j is searched as %j', (language, typed, searched) => {
+  expect(seedInput(language).parse(typed)).toBe(searched);
 });

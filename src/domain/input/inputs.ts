@@ -41,8 +41,10 @@ function shortText(clean: (text: string) => string, longest: number): InputRule<
     .refine((text) => /[\p{L}\p{N}]/u.test(text), 'Use at least one letter or digit');
 }
 
-export const seedInput = shortText(toPhrase, MAX_SEED_LENGTH);
-export const searchInput = shortText(toPhrase, MAX_TOPIC_LENGTH);
+export const seedInput = (language: string): InputRule<string> =>
+  shortText((text) => toPhrase(text, language), MAX_SEED_LENGTH);
+export const searchInput = (language: string): InputRule<string> =>
+  shortText((text) => toPhrase(text, language), MAX_TOPIC_LENGTH);
 export const topicInput = shortText(toTopic, MAX_TOPIC_LENGTH);
 
 export const videoLinkInput: InputRule<string> = parsedBy(

@@ -11,8 +11,8 @@ export function toTopic(text: string): string {
 }
 
 /** The one form in which a phrase is searched, cached and compared. It holds none of YouTube's operators. */
-export function toPhrase(text: string): string {
-  return lowerCase(toTopic(text.replace(/[|｜]/g, ' ')))
+export function toPhrase(text: string, language?: string): string {
+  return lowerCase(toTopic(text.replace(/[|｜]/g, ' ')), language)
     .replace(/(^| )[-–—−']+/g, '$1')
     .replace(/ +/g, ' ')
     .trim();

@@ -65,3 +65,9 @@ function presence(term: string, text: TextIndex): number {
 export function shareFound(terms: readonly string[], text: TextIndex): number {
   return terms.reduce((found, term) => found + presence(term, text), 0) / Math.max(1, terms.length);
 }
+
+/** Whether the text holds the phrase as whole words, in order: "ai" is not in "plain". */
+export function containsPhrase(text: string, phrase: string): boolean {
+  const [whole, part] = [wordsOf(text).join(' '), wordsOf(phrase).join(' ')];
+  return part !== '' && (isUnspaced(part) ? whole.includes(part) : ` ${whole} `.includes(` ${part} `));
+}

@@ -30,6 +30,8 @@ export type Evidence = z.infer<typeof Evidence>;
 export const Idea = z.object({
   phrase: z.string(),
   origin: z.enum(['seed', 'model', 'videos', 'variation', 'typed']),
+  /** How many channels among the seed's results use it, and where. */
+  support: z.object({ channels: z.int().positive(), usedIn: z.enum(['titles', 'tags', 'both']) }).optional(),
 });
 export type Idea = z.infer<typeof Idea>;
 

@@ -2,7 +2,7 @@ import { Failure } from '@/domain/model/failure';
 import type { EntryOf } from '@/domain/model/history';
 import type { ChannelRef } from '@/domain/input/links';
 import type { Channel } from '@/domain/model/video';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import type { Draft } from '@/store/newEntry';
 
 import { measure, overallScore } from './metrics';

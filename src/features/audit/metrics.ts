@@ -15,7 +15,7 @@ export type Metrics = Record<AuditMetric, number | null>;
 /** Each counted once. A `#` inside a link, or before digits alone, is not one. */
 export function hashtagCount({ title, description }: Pick<Upload, 'title' | 'description'>): number {
   const found = `${title}\n${description}`.replace(LINK, ' ').match(HASHTAG) ?? [];
-  return new Set(found.filter((hashtag) => /\p{L}/u.test(hashtag)).map(lowerCase)).size;
+  return new Set(found.filter((hashtag) => /\p{L}/u.test(hashtag)).map((hashtag) => lowerCase(hashtag))).size;
 }
 
 const within = (value: number, lowest: number, highest: number): boolean =>

@@ -2,7 +2,7 @@ import { Failure } from '@/domain/model/failure';
 import type { EntryOf } from '@/domain/model/history';
 import { watchUrl } from '@/domain/input/links';
 import { tagsThatFit } from '@/domain/metadata/tagLimit';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import type { Draft } from '@/store/newEntry';
 
 export function extractTags(videoId: string): AppThunk<Promise<Draft<EntryOf<'extract'>>>> {

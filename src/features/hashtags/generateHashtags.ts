@@ -1,6 +1,6 @@
 import type { EntryOf } from '@/domain/model/history';
 import { askOrNothing, authorOf } from '@/services/textModel/withTemplates';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import type { Draft } from '@/store/newEntry';
 
 import { GROUPS, hashtagGroups } from './hashtagGroups';

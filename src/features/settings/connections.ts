@@ -5,7 +5,7 @@ import { parsedBy } from '@/domain/input/inputs';
 import { isSafeAddress, parseModelAddress } from '@/domain/input/serverAddress';
 import { createChatModel } from '@/services/textModel/chatModel';
 import { createYouTubeRequests } from '@/services/videoData/youtubeRequests';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import { tallyRestarted } from '@/store/slices/searches';
 import { settingsChanged, settingsSlice } from '@/store/slices/settings';
 import { parseUrl } from '@/utils/parse';

@@ -1,7 +1,7 @@
 import type { EntryOf } from '@/domain/model/history';
 import type { SearchScope } from '@/domain/model/keywordRun';
 import { tagsThatFit } from '@/domain/metadata/tagLimit';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import type { Draft } from '@/store/newEntry';
 import { isPresent } from '@/utils/collections';
 

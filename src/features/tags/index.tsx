@@ -34,7 +34,7 @@ function TagsResult({ entry }: ResultProps<'tags'>): ReactElement {
 function TagsScreen({ tool }: ToolScreenProps): ReactElement {
   const scope = useSearchScope();
   const run = useToolRun(generateTags);
-  const field = useToolField(searchInput, (phrase) => run.start({ phrase, ...scope }));
+  const field = useToolField(searchInput(scope.locale.language), (phrase) => run.start({ phrase, ...scope }));
   const cost =
     scope.source === 'live'
       ? ' It costs one search, or none if the phrase was searched in the last six hours.'

@@ -1,6 +1,6 @@
 import type { EntryOf, Tone } from '@/domain/model/history';
 import { askOrNothing, authorOf } from '@/services/textModel/withTemplates';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import type { Draft } from '@/store/newEntry';
 
 import { rateTitle } from './rating';

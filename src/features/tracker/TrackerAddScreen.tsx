@@ -28,8 +28,6 @@ import { selectSlots, selectSlotsInWords } from '@/store/selectors';
 
 import { type TrackRequest, trackVideo } from './trackVideo';
 
-const TrackForm = z.object({ link: videoLinkInput, keyword: searchInput });
-
 const REFUSALS = {
   duplicate: 'You already track this video for this keyword.',
   noSlot: 'No slot is free. Delete an item to make room.',
@@ -56,11 +54,12 @@ export function TrackerAddScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const scope = useSearchScope();
+  const keywordInput = searchInput(scope.locale.language);
   const handedKeyword = useToolParams().q;
   const { used, available } = useAppSelector(selectSlots);
   const slots = useAppSelector(selectSlotsInWords);
   const { control, handleSubmit, setValue } = useForm({
-    resolver: standardSchemaResolver(TrackForm),
+    resolver: standardSchemaResolver(z.object({ link: videoLinkInput, keyword: keywordInput })),
     defaultValues: { link: '', keyword: handedKeyword ?? '' },
   });
   const [typedKeyword] = useDebounce(useWatch({ control, name: 'keyword' }), 300);
@@ -114,7 +113,7 @@ export function TrackerAddScreen(): ReactElement {
             />
             <SampleSuggestions
               of="videos"
-              phrase={searchInput.safeParse(typedKeyword).data}
+              phrase={keywordInput.safeParse(typedKeyword).data}
               onPick={(link) => setValue('link', link, { shouldValidate: true })}
             />
             {typedKeyword === '' && (

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 
 import { type FailureKind, failureKindOf, isPassing } from '@/domain/model/failure';
 import { isDailyCheckDue, manualCheckWait, type TrackedItem } from '@/domain/model/tracking';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import { selectTrackedItems } from '@/store/selectors';
 import { dailyCheckFailureSet } from '@/store/slices/session';
 import { rankChecked } from '@/store/slices/tracker';

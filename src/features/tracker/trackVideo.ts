@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Failure } from '@/domain/model/failure';
 import type { SearchScope } from '@/domain/model/keywordRun';
 import { type TrackedItem, withCheck } from '@/domain/model/tracking';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import { vacantSlots } from '@/store/persistence';
 import { selectSlots, selectTrackedItems } from '@/store/selectors';
 import { itemTracked } from '@/store/slices/tracker';

@@ -51,11 +51,18 @@ function inventVideos(topic: SampleTopic, channels: readonly Channel[], today: n
       ];
       return {
         id,
-        title: pick(TITLE_PATTERNS, `${id} title`).replace('_', phrase.split(' ').map(capitalize).join(' ')),
+        title: pick(TITLE_PATTERNS, `${id} title`).replace(
+          '_',
+          phrase
+            .split(' ')
+            .map((word) => capitalize(word))
+            .join(' '),
+        ),
         channelId: channel.id,
         channelTitle: channel.title,
         publishedAt: toIso(today - Math.ceil(scatter(`${id} age`) * 1100) * DAY_MS),
         thumbnailUrl: null,
+        kind: 'long',
         tags: serial % 23 === 22 ? [] : [...new Set(tags)],
         description:
           `${ABOUT.repeat(1 + (serial % 4))}${serial % 3 ? `#${topic.seed.replace(/ /g, '')}` : ''}`.trim(),

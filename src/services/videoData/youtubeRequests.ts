@@ -4,7 +4,7 @@ import type { z } from 'zod';
 
 import { Failure } from '@/domain/model/failure';
 import { isSafeAddress } from '@/domain/input/serverAddress';
-import type { Upload } from '@/domain/model/video';
+import { kindOf, type Upload } from '@/domain/model/video';
 import { isPresent, uniqueBy } from '@/utils/collections';
 import { parseUrl } from '@/utils/parse';
 import { toIso } from '@/utils/time';
@@ -61,16 +61,27 @@ export function createYouTubeRequests({
 
   async function videos(ids: readonly string[], fields: string): Promise<(Upload | null)[]> {
     if (ids.length === 0) return [];
-    const params = { part: 'snippet,statistics', id: ids.join(), fields };
+    // The player takes the video's shape only when it is given a size.
+    const params = {
+      part: 'snippet,statistics,contentDetails,player',
+      maxHeight: 720,
+      id: ids.join(),
+      fields,
+    };
     const { items } = await list('videos', params, responses.VideosResponse);
     return ids.map((wanted) => {
       const item = items.find(({ id }) => id === wanted);
       if (!item) return null;
-      const { thumbnails, ...snippet } = item.snippet;
+      const { thumbnails, liveBroadcastContent, ...snippet } = item.snippet;
       return {
         id: item.id,
         ...snippet,
         thumbnailUrl: trustedThumbnail(thumbnails?.medium?.url),
+        kind: kindOf({
+          seconds: item.contentDetails?.duration,
+          isWide: (item.player?.embedWidth ?? 0) > (item.player?.embedHeight ?? Infinity),
+          isUnaired: liveBroadcastContent === 'upcoming',
+        }),
         views: item.statistics?.viewCount ?? null,
         likes: item.statistics?.likeCount ?? null,
         comments: item.statistics?.commentCount ?? null,

@@ -1,13 +1,28 @@
+import { milliseconds } from 'date-fns/milliseconds';
+import { parse as parseDuration } from 'tinyduration';
 import { z } from 'zod';
 
 import { Timestamp } from '@/domain/model/video';
+import { isPresent } from '@/utils/collections';
 
 // Each schema sits beside the `fields` that ask for just what it reads.
 
 const count = z.string().regex(/^\d+$/).transform(Number).nullable().catch(null);
 
-/** YouTube leaves `items` out when nothing matches. */
-const listOf = <Item extends z.ZodType>(item: Item) => z.object({ items: z.array(item).default([]) });
+const seconds = z.iso
+  .duration()
+  .transform((text) => milliseconds(parseDuration(text)) / 1000)
+  .optional()
+  .catch(undefined);
+
+/** YouTube leaves `items` out when nothing matches. An item that cannot be read costs only itself. */
+const listOf = <Item>(item: z.ZodType<Item>) =>
+  z.object({
+    items: z
+      .array(item.nullable().catch(null))
+      .default([])
+      .transform((items) => items.filter(isPresent)),
+  });
 
 // The channel id lets channel sizes be fetched beside the videos rather than after them.
 export const SEARCH_FIELDS = 'nextPageToken,pageInfo/totalResults,items(id/videoId,snippet/channelId)';
@@ -22,7 +37,7 @@ export const SearchResponse = listOf(
 });
 
 const videoFields = (extra: string): string =>
-  `items(id,snippet(title,channelId,channelTitle,publishedAt,tags,thumbnails/medium/url${extra}),statistics(viewCount,likeCount,commentCount))`;
+  `items(id,snippet(title,channelId,channelTitle,publishedAt,liveBroadcastContent,tags,thumbnails/medium/url${extra}),contentDetails/duration,player(embedWidth,embedHeight),statistics(viewCount,likeCount,commentCount))`;
 export const VIDEO_FIELDS = videoFields('');
 export const UPLOAD_FIELDS = videoFields(',description');
 export const VideosResponse = listOf(
@@ -33,10 +48,13 @@ export const VideosResponse = listOf(
       channelId: z.string(),
       channelTitle: z.string().default(''),
       publishedAt: Timestamp,
+      liveBroadcastContent: z.string().optional(),
       description: z.string().default(''),
       tags: z.array(z.string()).default([]),
       thumbnails: z.object({ medium: z.object({ url: z.string() }).optional() }).optional(),
     }),
+    contentDetails: z.object({ duration: seconds }).optional(),
+    player: z.object({ embedWidth: count, embedHeight: count }).optional(),
     statistics: z.object({ viewCount: count, likeCount: count, commentCount: count }).optional(),
   }),
 );

@@ -62,7 +62,7 @@ export function MoreIdeasSheet({ run, onClose }: { run: OpenRun; onClose(): void
   const choose = (idea: Idea): void => void dispatch(addIdea(run.entry, idea));
 
   function addOwn(): void {
-    const { data: phrase, error } = seedInput.safeParse(typed.text);
+    const { data: phrase, error } = seedInput(run.entry.output.locale.language).safeParse(typed.text);
     if (error) return setTyped({ ...typed, error: firstMessage(error) });
     if (hasPhrase(run.entry.output, phrase)) {
       return setTyped({ ...typed, error: 'That phrase is already in the list' });

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { Button, TextButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/layout';
-import { seedInput } from '@/domain/input/inputs';
+import { MAX_SEED_LENGTH } from '@/domain/input/inputs';
 import type { KeywordRow } from '@/domain/model/keywordRun';
 import type { HandOffRoute } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
@@ -53,7 +53,7 @@ export const PhraseActions = memo(function PhraseActions({ row, onAct }: Props):
         <TextButton label="Titles" onPress={() => onAct('titles')} />
         <TextButton label="Description" onPress={() => onAct('description')} />
         <TextButton label="Copy" onPress={() => onAct('copy')} />
-        {row.origin !== 'seed' && seedInput.safeParse(row.phrase).success && (
+        {row.origin !== 'seed' && row.phrase.length <= MAX_SEED_LENGTH && (
           <ExploreButton phrase={row.phrase} onPress={() => onAct('keywords')} />
         )}
       </Row>

@@ -65,7 +65,7 @@ export async function modelIdeas(
 
   const phrases = await cache.get({ key: ['model', model.id, prompt], schema: Phrases }, async () => {
     const answer = await model.complete(prompt, signal);
-    const cleaned = answer.map((item) => searchInput.safeParse(item).data).filter(isPresent);
+    const cleaned = answer.map((item) => searchInput(language).safeParse(item).data).filter(isPresent);
     const usable = distinct(from('model', cleaned), [seed], phraseKey);
     if (usable.length === 0) throw new ModelFailure('unreadable');
     return usable.map(({ phrase }) => phrase);

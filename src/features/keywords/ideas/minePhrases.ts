@@ -67,7 +67,7 @@ function isWhole(phrase: string, tagged: boolean): boolean {
 function collect(videos: readonly Video[], mentionsSeed: (text: string) => boolean): Candidate[] {
   const candidates = new Map<string, Candidate>();
   for (const { tags, title, channelId } of videos) {
-    const fromTags = new Set(tags.filter(mentionsSeed).map(toPhrase));
+    const fromTags = new Set(tags.filter(mentionsSeed).map((tag) => toPhrase(tag)));
     const stretches = stretchesOf(title);
     for (const phrase of new Set([...fromTags, ...[...stretches.keys()].filter(mentionsSeed)])) {
       const tagged = fromTags.has(phrase);

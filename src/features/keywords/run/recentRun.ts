@@ -1,6 +1,6 @@
 import { scopedKey } from '@/domain/model/keywordRun';
 import { CACHE_LIFETIME_MS } from '@/services/storage/cacheRows';
-import type { AppThunk, Services } from '@/store/createApp';
+import type { AppThunk, Services } from '@/store/services';
 import type { RootState } from '@/store/rootReducer';
 import { selectScope } from '@/store/selectors';
 import { isWithin } from '@/utils/time';

@@ -4,7 +4,7 @@ import { failureKindOf } from '@/domain/model/failure';
 import { entryKey } from '@/domain/model/history';
 import { hasPhrase, type Idea, unscoredRow, workLeft } from '@/domain/model/keywordRun';
 import { phraseKey } from '@/domain/input/phrase';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import { newEntry } from '@/store/newEntry';
 import { selectScope } from '@/store/selectors';
 import { seedRun } from '@/store/slices/recentSeeds';

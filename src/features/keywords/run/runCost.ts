@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { seedInput } from '@/domain/input/inputs';
 import { type KeywordRun, scopedKey, workLeft } from '@/domain/model/keywordRun';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import { useAppDispatch, useAppSelector, useNow } from '@/store/hooks';
 import { countWhere } from '@/utils/collections';
 import { dotted, searchCount } from '@/utils/format';
@@ -40,7 +40,7 @@ export function useSeedCost(typed: string): number {
   const dispatch = useAppDispatch();
   const { phraseCount, locale, model } = useAppSelector((state) => state.settings);
   const searches = useAppSelector((state) => state.searches);
-  const seed = seedInput.safeParse(typed).data ?? '';
+  const seed = seedInput(locale.language).safeParse(typed).data ?? '';
   const { data } = useQuery({
     queryKey: ['seedCost', seed, phraseCount, locale, model, searches, useNow()],
     queryFn: () => dispatch(costOfSeed(seed)),

@@ -1,6 +1,6 @@
 import { entryKey, type EntryOf } from '@/domain/model/history';
 import type { KeywordRun } from '@/domain/model/keywordRun';
-import type { AppThunk } from '@/store/createApp';
+import type { AppThunk } from '@/store/services';
 import { selectSearchesKept } from '@/store/selectors';
 import { jobEnded, jobStarted, runChanged } from '@/store/slices/keywordRuns';
 import { shortlistRescored } from '@/store/slices/shortlist';

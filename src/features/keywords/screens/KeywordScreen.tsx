@@ -33,13 +33,14 @@ export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
   const saved = useSavedEntry(open ? undefined : key);
   const entry = open ?? (saved?.tool === 'keywords' ? saved : undefined);
 
-  const field = useToolField(seedInput, async (seed) => {
+  const rule = seedInput(useAppSelector((state) => state.settings.locale.language));
+  const field = useToolField(rule, async (seed) => {
     setTyping(false);
     const started = await dispatch(startRun(seed));
     navigation.setParams({ q: seed, entry: entryKey(started.entry) });
   });
   const services = useServices();
-  const seed = seedInput.safeParse(field.value).data ?? '';
+  const seed = rule.safeParse(field.value).data ?? '';
   // Not only a new seed starts a new run: so do new options, and the end of the six hours.
   const wouldStartAnew = useSelectorNow((state, now) => recentRunKey(state, services, seed, now) !== key);
   const isWorking = useAppSelector((state) => !!key && !!state.keywordRuns[key]?.jobs);

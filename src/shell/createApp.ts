@@ -1,14 +1,7 @@
-import {
-  configureStore,
-  type EnhancedStore,
-  type ThunkAction,
-  type ThunkDispatch,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
-import type { QueryClient } from '@tanstack/react-query';
+import { configureStore } from '@reduxjs/toolkit';
 
 import type { Env } from '@/config/env';
-import { defaultSettings, type ModelSettings } from '@/domain/model/settings';
+import { defaultSettings } from '@/domain/model/settings';
 import type { DataSource, SearchLocale } from '@/domain/model/video';
 import type { Ads } from '@/services/ads';
 import type { Notifier, Vault } from '@/services/device/types';
@@ -19,17 +12,16 @@ import { HistoryStore } from '@/services/storage/historyStore';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 import { RowStore } from '@/services/storage/rowStore';
 import { createChatModel } from '@/services/textModel/chatModel';
-import type { TextModel } from '@/services/textModel/types';
+import { Tickets } from '@/services/tickets';
 import { createLiveVideoData } from '@/services/videoData/liveVideoData';
-import { createSampleVideoData, type SampleVideoData } from '@/services/videoData/sampleVideoData';
-import type { VideoData } from '@/services/videoData/types';
+import { createSampleVideoData } from '@/services/videoData/sampleVideoData';
 import { createYouTubeRequests } from '@/services/videoData/youtubeRequests';
+import { restoreSavedState, savingMiddleware } from '@/store/persistence';
+import { restored, rootReducer, type RootState } from '@/store/rootReducer';
+import { createSearchMeter } from '@/store/searchMeter';
+import type { AppStore, Services } from '@/store/services';
+import { sourceChanged, troubleDismissed, troubleFound } from '@/store/slices/session';
 import { once } from '@/utils/once';
-
-import { restoreSavedState, savingMiddleware } from './persistence';
-import { restored, rootReducer, type RootState } from './rootReducer';
-import { createSearchMeter } from './searchMeter';
-import { sourceChanged, troubleDismissed, troubleFound } from './slices/session';
 
 /** What differs between a phone, a browser and a test. */
 export interface Surroundings {
@@ -41,28 +33,8 @@ export interface Surroundings {
   deviceLocale: SearchLocale;
 }
 
-export interface Services extends Pick<Surroundings, 'env' | 'notifier' | 'ads'> {
-  rows: RowStore;
-  history: HistoryStore;
-  queries: QueryClient;
-  cache: ResponseCache;
-  cacheRows: CacheRows;
-  secrets: Secrets;
-  videoData: Record<DataSource, VideoData> & { sample: SampleVideoData };
-  /** The one in Settings, else the build's, else empty. */
-  dataKey(): string;
-  /** The one in Settings, else the build's, else null. */
-  modelSettings(): ModelSettings | null;
-  textModel(): TextModel | null;
-  /** Reads keys and saved state again, since a background check may have changed them. */
-  reload(): Promise<void>;
-}
-
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
-
 export interface App {
-  store: EnhancedStore<RootState> & { dispatch: AppDispatch };
+  store: AppStore;
   services: Services;
 }
 
@@ -100,6 +72,7 @@ export async function createApp({
     env,
     notifier,
     ads,
+    tickets: new Tickets(),
     rows,
     history: new HistoryStore(rows),
     queries,
@@ -129,7 +102,7 @@ export async function createApp({
     },
   };
 
-  const store: App['store'] = configureStore({
+  const store: AppStore = configureStore({
     reducer: rootReducer,
     middleware: (defaults) =>
       // Immer freezes state and the schemas keep it plain; walking whole runs again would slow development builds.
