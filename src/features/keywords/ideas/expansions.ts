@@ -10,7 +10,8 @@ import type { ResponseCache } from '@/services/responseCache';
 import { ModelFailure, type TextModel } from '@/services/textModel/types';
 import { isPresent, uniqueBy } from '@/utils/collections';
 
-import { minePhrases, signatureOf } from './minePhrases';
+import { minePhrases } from './minePhrases';
+import { signatureOf } from './signature';
 
 const MAX_EXPANSIONS = 30;
 

@@ -5,6 +5,7 @@ import { indexText, isFunctionWord, isUnspaced, shareFound, termsOf } from '@/do
 import { characterCount, fold } from '@/utils/text';
 
 import { createNameCheck } from './channelNames';
+import { signatureOf } from './signature';
 
 const MAX_WORDS = 6;
 /** Words that say what kind of video it is, not what it is about: "java tutorial" is no kin of "python tutorial". */
@@ -28,12 +29,6 @@ interface Candidate {
   tagged: boolean;
   /** Some title has it between natural breaks. */
   standsAlone: boolean;
-}
-
-/** Equal for mere reorderings and plurals, and for "min" and "minute". */
-export function signatureOf(phrase: string): string {
-  const terms = termsOf(phrase.replace(/\bmins?\b/, 'minute')).sort();
-  return isUnspaced(phrase) ? [...terms.join('')].sort().join('') : terms.join(' ');
 }
 
 /** Every run of neighbouring words within one clause of a title, and whether it has a natural break at each end. */
