@@ -2,6 +2,7 @@ import type { EntryOf } from '@/domain/model/history';
 import type { Evidence, RankedVideo } from '@/domain/model/keywordRun';
 import { type Rank, type TrackedItem, withCheck } from '@/domain/model/tracking';
 import type { Upload } from '@/domain/model/video';
+import { FORMAT } from '@/services/storage/migrations';
 import { DAY_MS, toIso } from '@/utils/time';
 
 export const NOW = '2027-01-06T12:00:00.000Z';
@@ -80,6 +81,6 @@ export function tagsEntry(serial: number, title = `topic ${serial}`): EntryOf<'t
 }
 
 /** A value as storage holds it. */
-export function row(data: unknown, format = 1): string {
+export function row(data: unknown, format = FORMAT): string {
   return JSON.stringify({ format, data });
 }

@@ -70,10 +70,12 @@ export async function startLoopbackApi(): Promise<LoopbackApi> {
     searchesAtOnce -= isSearch;
 
     if (reply === 'drop') return void response.destroy();
-    const [status, body] = reply;
+    const [status, body, headers] = reply;
     response.writeHead(status, {
       'Content-Type': typeof body === 'string' ? 'text/html' : 'application/json',
       'Cache-Control': 'no-store',
+      'Access-Control-Expose-Headers': '*',
+      ...headers,
     });
     response.end(typeof body === 'string' ? body : JSON.stringify(body));
   });

@@ -1,4 +1,4 @@
-export type Reply = [status: number, body: unknown];
+export type Reply = [status: number, body: unknown, headers?: Record<string, string>];
 
 function refusal(code: number, reason: string, message: string, details: object[] = []): Reply {
   return [code, { error: { code, message, errors: [{ reason, message }], details } }];

@@ -1,6 +1,13 @@
+import { scatter } from '@/utils/numbers';
+
 import type { SecretName, Vault } from './device/types';
 
 const NAMES: SecretName[] = ['dataKey', 'modelKey'];
+
+/** Tells keys apart, and is far too short to give one away. It is empty for no key. */
+export function keyIdOf(key: string): string {
+  return key && (scatter(key) * 2 ** 32).toString(36);
+}
 
 /** Holds the keys outside Redux, so that no state dump, row or log can carry them. */
 export class Secrets {

@@ -2,11 +2,11 @@ import { configureStore } from '@reduxjs/toolkit';
 
 import type { Env } from '@/config/env';
 import { defaultSettings } from '@/domain/model/settings';
-import type { DataSource, SearchLocale } from '@/domain/model/video';
+import type { SearchLocale } from '@/domain/model/video';
 import type { Ads } from '@/services/ads';
 import type { Notifier, Vault } from '@/services/device/types';
 import { createQueryClient, ResponseCache } from '@/services/responseCache';
-import { Secrets } from '@/services/secrets';
+import { keyIdOf, Secrets } from '@/services/secrets';
 import { CacheRows } from '@/services/storage/cacheRows';
 import { HistoryStore } from '@/services/storage/historyStore';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
@@ -17,10 +17,10 @@ import { createLiveVideoData } from '@/services/videoData/liveVideoData';
 import { createSampleVideoData } from '@/services/videoData/sampleVideoData';
 import { createYouTubeRequests } from '@/services/videoData/youtubeRequests';
 import { restoreSavedState, savingMiddleware } from '@/store/persistence';
-import { restored, rootReducer, type RootState } from '@/store/rootReducer';
+import { restored, rootReducer } from '@/store/rootReducer';
 import { createSearchMeter } from '@/store/searchMeter';
 import type { AppStore, Services } from '@/store/services';
-import { sourceChanged, troubleDismissed, troubleFound } from '@/store/slices/session';
+import { keyLoaded, troubleDismissed, troubleFound } from '@/store/slices/session';
 import { once } from '@/utils/once';
 
 /** What differs between a phone, a browser and a test. */
@@ -98,7 +98,7 @@ export async function createApp({
     },
     async reload() {
       await Promise.all([secrets.load(), restoreSavedState(rows, store)]);
-      store.dispatch(sourceChanged(getKey() ? 'live' : 'sample'));
+      store.dispatch(keyLoaded(keyIdOf(getKey())));
     },
   };
 

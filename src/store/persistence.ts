@@ -14,7 +14,8 @@ import { SearchTally } from '@/domain/model/searchDay';
 import { Settings } from '@/domain/model/settings';
 import { slotKey, TrackedItem } from '@/domain/model/tracking';
 import { DataSource } from '@/domain/model/video';
-import { type RowStore, valueOf } from '@/services/storage/rowStore';
+import type { RowStore } from '@/services/storage/rowStore';
+import { valueOf } from '@/services/storage/rowText';
 
 import { restored, type RootState } from './rootReducer';
 import { quotaSlice } from './slices/quota';
@@ -26,7 +27,7 @@ import { trackerSlice } from './slices/tracker';
 
 /**
  * A slice that lives in storage. A change is saved by replaying its action on the stored row, not by writing out
- * the state in memory, so a background check and the open app each keep the other's work.
+ * the state in memory, so two browser tabs each keep the other's work.
  */
 interface SavedSlice {
   name: keyof RootState;

@@ -3,7 +3,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { SearchScope } from '@/domain/model/keywordRun';
 import { auditCredits, FREE_SLOTS, localDay } from '@/domain/model/quota';
 import { pacificDay, tallyOn } from '@/domain/model/searchDay';
+import type { MyChannel } from '@/domain/model/settings';
 import { searchesKeptForChecks } from '@/domain/model/tracking';
+import type { DataSource } from '@/domain/model/video';
 import { countWhere } from '@/utils/collections';
 
 import type { RootState } from './rootReducer';
@@ -12,6 +14,10 @@ export const selectScope = createSelector(
   [(state: RootState) => state.session.source, (state: RootState) => state.settings.locale],
   (source, locale): SearchScope => ({ source, locale }),
 );
+
+export function selectMyChannel(state: RootState, source: DataSource): MyChannel | undefined {
+  return state.settings.myChannels[source];
+}
 
 /** Newest first. */
 export const selectTrackedItems = createSelector([(state: RootState) => state.tracker], (items) =>

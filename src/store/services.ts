@@ -35,7 +35,7 @@ export interface Services {
   /** The one in Settings, else the build's, else null. */
   modelSettings(): ModelSettings | null;
   textModel(): TextModel | null;
-  /** Reads keys and saved state again, since a background check may have changed them. */
+  /** Reads keys and saved state again, since another browser tab may have changed them. */
   reload(): Promise<void>;
 }
 

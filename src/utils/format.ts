@@ -34,6 +34,16 @@ export function searchCount(count: number): string {
   return counted(count, 'search', 'searches');
 }
 
+/** What a button costs: "free" or "3 searches". */
+export function exactCost(searches: number): string {
+  return searches === 0 ? 'free' : searchCount(searches);
+}
+
+/** The same for work that may need fewer: "free" or "up to 3 searches". */
+export function highestCost(searches: number): string {
+  return searches === 0 ? 'free' : `up to ${searchCount(searches)}`;
+}
+
 export function shortAge(since: string, until: string): string {
   const months = differenceInMonths(until, since);
   if (months >= 12) return `${Math.floor(months / 12)}y`;

@@ -11,7 +11,10 @@ export function toIso(moment: number): string {
   return new Date(moment).toISOString();
 }
 
-/** Lets the screen draw and respond before work goes on. */
-export function pause(ms: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, ms));
+/** Lets the screen draw and respond before work goes on. A signal cuts the wait short. */
+export function pause(ms: number, signal?: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, signal?.aborted ? 0 : ms);
+    signal?.addEventListener('abort', () => resolve(clearTimeout(timer)));
+  });
 }

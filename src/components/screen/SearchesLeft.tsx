@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 
+import type { DataSource } from '@/domain/model/video';
 import { useAppSelector, useSelectorNow } from '@/store/hooks';
 import { selectSearchesLeft } from '@/store/selectors';
 import { searchCount } from '@/utils/format';
 
 import { Text } from '../ui/Text';
 
-export function SearchesLeft(): ReactElement {
-  const isLive = useAppSelector((state) => state.session.source) === 'live';
+/** `source` is that of the data which it stands beside. */
+export function SearchesLeft({ source }: { source: DataSource }): ReactElement {
+  const hasKey = useAppSelector((state) => state.session.source) === 'live';
   const left = useSelectorNow(selectSearchesLeft);
+  const whenLive = hasKey ? `${searchCount(left)} left today` : 'From YouTube';
   return (
     <Text voice="measure" testID="searches-left">
-      {isLive ? `${searchCount(left)} left today` : 'Sample library'}
+      {source === 'live' ? whenLive : 'Sample library'}
     </Text>
   );
 }

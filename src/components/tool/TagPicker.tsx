@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import type { EntryOf } from '@/domain/model/history';
+import { entryKey, type EntryOf } from '@/domain/model/history';
 import { joinTags, TAG_LIMIT, tagCharacters } from '@/domain/metadata/tagLimit';
 import { useServices } from '@/store/hooks';
 
@@ -20,15 +20,13 @@ interface Props {
 /** Tags to choose from, under YouTube's limit. The choice is saved with the entry. */
 export function TagPicker({ entry, summary, children }: Props): ReactElement {
   const { history } = useServices();
-  const { tags } = entry.output;
-  const [selected, setSelected] = useState(entry.output.selected);
+  const { tags, selected } = entry.output;
   const characters = tagCharacters(selected);
   const isOver = characters > TAG_LIMIT;
 
   function toggle(tag: string): void {
     const next = tags.filter((other) => selected.includes(other) !== (other === tag));
-    setSelected(next);
-    void history.revise(withSelection(entry, next));
+    void history.revise(entryKey(entry), ({ pinned }) => withSelection({ ...entry, pinned }, next));
   }
 
   return (

@@ -2,10 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { type FailureKind, failureKindOf } from '@/domain/model/failure';
-import { entryKey, type EntryOf, type HistoryEntry, type ToolId } from '@/domain/model/history';
+import { entryKey, type EntryOf, type ToolId } from '@/domain/model/history';
 import type { AppThunk } from '@/store/services';
 import { useAppDispatch, useServices } from '@/store/hooks';
 import { type Draft, newEntry } from '@/store/newEntry';
+import { useSavedEntry } from '@/store/useSavedEntry';
 
 export interface ToolRun<Tool extends ToolId, Input> {
   start(input: Input): void;
@@ -30,25 +31,30 @@ export function useToolRun<Tool extends ToolId, Input>(
   const dispatch = useAppDispatch();
   const { history } = useServices();
   const underWay = useRef<Request<Input>>(null);
-  const latest = useRef<{ draft: string; entry: HistoryEntry }>(null);
+  const latest = useRef<{ draft: string; key: string }>(null);
 
-  async function save(draft: Draft): Promise<HistoryEntry> {
+  /** Returns the entry's key. */
+  function save(draft: Draft): string {
     const text = JSON.stringify(draft);
-    const same = latest.current?.draft === text && (await history.read(entryKey(latest.current.entry)));
-    if (same) return same;
+    if (latest.current?.draft === text && history.peek(latest.current.key)) return latest.current.key;
     const entry = newEntry(draft);
-    latest.current = { draft: text, entry };
+    latest.current = { draft: text, key: entryKey(entry) };
     void history.save(entry);
     onNewEntry?.();
-    return entry;
+    return latest.current.key;
   }
 
-  const { mutate, isPending, data, error } = useMutation({
+  const {
+    mutate,
+    isPending,
+    data: key,
+    error,
+  } = useMutation({
     async mutationFn(request: Request<Input>) {
       const isLatest = (): boolean => underWay.current === request;
       try {
         const draft = await dispatch(produce(request.input));
-        return isLatest() ? ((await save(draft)) as EntryOf<Tool>) : undefined;
+        return isLatest() ? save(draft) : undefined;
       } finally {
         if (isLatest()) underWay.current = null;
       }
@@ -61,5 +67,6 @@ export function useToolRun<Tool extends ToolId, Input>(
     mutate(underWay.current);
   }
 
-  return { start, pending: isPending, entry: data, failure: error ? failureKindOf(error) : undefined };
+  const entry = (useSavedEntry(key) ?? undefined) as EntryOf<Tool> | undefined;
+  return { start, pending: isPending, entry, failure: error ? failureKindOf(error) : undefined };
 }

@@ -88,11 +88,23 @@ export type ToolId = HistoryEntry['tool'];
 export type EntryOf<Tool extends ToolId> = Extract<HistoryEntry, { tool: Tool }>;
 export type OutputOf<Tool extends ToolId> = EntryOf<Tool>['output'];
 
-/** An entry without its output, which is all that the list needs. */
-export const EntryHeading = Details.extend({
+/** All that the History list needs of an entry. */
+export const EntryHeading = Details.omit({ input: true }).extend({
   tool: z.enum(HistoryEntry.options.map((option) => option.shape.tool.value)),
+  /** Tells entries of the same title apart. */
+  detail: z.string().optional(),
+  /** What a search finds it by, each word once. */
+  words: z.string(),
 });
 export type EntryHeading = z.infer<typeof EntryHeading>;
+
+export function headingOf(entry: HistoryEntry): EntryHeading {
+  const { id, tool, input, title, createdAt, pinned, sample } = entry;
+  const detail = entry.tool === 'titles' ? entry.output.tone : undefined;
+  const phrases = entry.tool === 'keywords' ? entry.output.rows.map(({ phrase }) => phrase) : [];
+  const words = [...new Set([title, input, detail, ...phrases].join(' ').split(/\s+/))].join(' ');
+  return { id, tool, title, detail, words, createdAt, pinned, sample };
+}
 
 /** Sorts by age, so that the newest rows can be read first with no index to keep in step. */
 export function entryKey({ createdAt, id }: Pick<EntryHeading, 'createdAt' | 'id'>): string {

@@ -3,12 +3,17 @@ import { z } from 'zod';
 import { once } from '@/utils/once';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
 
-/** The searches that this device has made in one of YouTube's days. */
-export const SearchTally = z.object({
-  day: z.string(),
+const Spending = z.object({
   used: z.int().nonnegative(),
   /** YouTube's last word was that the day is spent, as happens when others share the key. */
   refused: z.boolean(),
+});
+
+/** The searches that this device has made with its key in one of YouTube's days. */
+export const SearchTally = Spending.extend({
+  day: z.string(),
+  /** The same for keys that were in use earlier that day, by their ids. */
+  otherKeys: z.record(z.string(), Spending),
 });
 export type SearchTally = z.infer<typeof SearchTally>;
 
@@ -36,6 +41,10 @@ export function nextReset(now: number): number {
   return pacificDay(inSummer) === today ? inSummer + HOUR_MS : inSummer;
 }
 
+export function newTally(day: string): SearchTally {
+  return { day, used: 0, refused: false, otherKeys: {} };
+}
+
 export function tallyOn(day: string, tally: SearchTally): SearchTally {
-  return tally.day === day ? tally : { day, used: 0, refused: false };
+  return tally.day === day ? tally : newTally(day);
 }

@@ -49,7 +49,9 @@ export function kindOf({
   return seconds <= LONGEST_SHORT_SECONDS ? 'short' : 'long';
 }
 
-/** Descriptions are most of a response's weight, so only the audit's uploads carry them. */
+export const LATEST_UPLOADS = 20;
+
+/** Descriptions are most of a response's weight, so only a channel's uploads carry them. */
 export const Upload = Video.extend({ description: z.string() });
 export type Upload = z.infer<typeof Upload>;
 

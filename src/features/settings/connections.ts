@@ -3,10 +3,13 @@ import { z } from 'zod';
 import { Failure } from '@/domain/model/failure';
 import { parsedBy } from '@/domain/input/inputs';
 import { isSafeAddress, parseModelAddress } from '@/domain/input/serverAddress';
+import { pacificDay } from '@/domain/model/searchDay';
+import { keyIdOf } from '@/services/secrets';
 import { createChatModel } from '@/services/textModel/chatModel';
+import { withRetries } from '@/services/videoData/retries';
 import { createYouTubeRequests } from '@/services/videoData/youtubeRequests';
 import type { AppThunk } from '@/store/services';
-import { tallyRestarted } from '@/store/slices/searches';
+import { keySwapped } from '@/store/slices/searches';
 import { settingsChanged, settingsSlice } from '@/store/slices/settings';
 import { parseUrl } from '@/utils/parse';
 import { tidy } from '@/utils/text';
@@ -39,22 +42,20 @@ export type ModelConnection = z.output<typeof ModelForm>;
 /** Asks for one video, which costs no search. Rejects with the key's problem. */
 export function testDataKey(key: string): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { env }) => {
-    await createYouTubeRequests({ baseUrl: env.videoApiUrl, getKey: () => key })
-      .videos([ANY_VIDEO_ID])
-      .catch((error: unknown) => {
-        // Only a good key can run out.
-        if (!(error instanceof Failure && error.kind === 'unitLimit')) throw error;
-      });
+    const requests = createYouTubeRequests({ baseUrl: env.videoApiUrl, getKey: () => key });
+    await withRetries(() => requests.videos([ANY_VIDEO_ID])).catch((error: unknown) => {
+      // Only a good key can run out.
+      if (!(error instanceof Failure && error.kind === 'unitLimit')) throw error;
+    });
   };
 }
 
 /** An empty key removes it. */
 export function saveDataKey(key: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { secrets, dataKey, reload }) => {
-    const before = dataKey();
+    const from = keyIdOf(dataKey());
     await secrets.set('dataKey', key);
-    // Another key may belong to another project, with a day's searches of its own.
-    if (dataKey() && dataKey() !== before) dispatch(tallyRestarted());
+    dispatch(keySwapped({ day: pacificDay(Date.now()), from, to: keyIdOf(dataKey()) }));
     await reload();
   };
 }

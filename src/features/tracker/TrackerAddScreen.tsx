@@ -90,7 +90,7 @@ export function TrackerAddScreen(): ReactElement {
           <Page gap={16}>
             <Row spread>
               <Text voice="measure">{slots}</Text>
-              <SearchesLeft />
+              <SearchesLeft source={scope.source} />
             </Row>
             <FormField
               testID="tracker-link"

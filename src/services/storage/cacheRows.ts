@@ -26,7 +26,9 @@ const ROW_KEY = /^cache\/(\d+)\/(\d+)\/(.*)$/;
 
 /** One row per cached response. A cache that fails is only an empty one, so nothing here rejects. */
 export class CacheRows {
-  private listings?: Promise<Map<string, Listing>>;
+  /** Oldest first. */
+  private readonly listings = new Map<string, Listing>();
+  private loading?: Promise<void>;
 
   private readonly reads = new DataLoader((rowKeys: readonly string[]) => readTexts(this.storage, rowKeys), {
     cache: false,
@@ -42,9 +44,20 @@ export class CacheRows {
 
   constructor(private readonly storage: KeyValueStorage) {}
 
+  /** Done on first use, since listing every key would slow start-up as History grows. */
+  load(): Promise<void> {
+    return (this.loading ??= this.readListings());
+  }
+
+  /** Whether there is a row that has not expired. None is known of until they are loaded. */
+  has(key: string): boolean {
+    return isWithin(CACHE_LIFETIME_MS, this.listings.get(key)?.fetchedAt ?? null, Date.now());
+  }
+
   async get(key: string): Promise<CachedBody | undefined> {
-    const listing = (await this.list()).get(key);
-    if (!listing) return undefined;
+    await this.load();
+    const listing = this.listings.get(key);
+    if (!listing || !this.has(key)) return undefined;
     const text = await this.reads.load(listing.rowKey);
     return typeof text === 'string' ? { body: parseJson(text), fetchedAt: listing.fetchedAt } : undefined;
   }
@@ -54,54 +67,47 @@ export class CacheRows {
   }
 
   async clear(): Promise<void> {
-    const listings = await this.list();
-    const rowKeys = [...listings.values()].map(({ rowKey }) => rowKey);
-    listings.clear();
+    await this.load();
+    const rowKeys = [...this.listings.values()].map(({ rowKey }) => rowKey);
+    this.listings.clear();
     await this.remove(rowKeys);
   }
 
   /** Drops what has expired, and the oldest rows beyond the cap. */
   async prune(): Promise<void> {
-    const listings = await this.list();
+    await this.load();
     const now = Date.now();
-    let size = sum([...listings.values()].map((listing) => listing.size));
+    let size = sum([...this.listings.values()].map((listing) => listing.size));
     const dropped: string[] = [];
-    for (const [key, listing] of listings) {
+    for (const [key, listing] of this.listings) {
       if (size <= CACHE_CAPACITY && isWithin(CACHE_LIFETIME_MS, listing.fetchedAt, now)) continue;
       size -= listing.size;
-      listings.delete(key);
+      this.listings.delete(key);
       dropped.push(listing.rowKey);
     }
     await this.remove(dropped);
   }
 
-  /** Oldest first. Read on first use, since listing every key would slow start-up as History grows. */
-  private list(): Promise<Map<string, Listing>> {
-    return (this.listings ??= this.readListings());
-  }
-
-  private async readListings(): Promise<Map<string, Listing>> {
-    const listings = new Map<string, Listing>();
+  private async readListings(): Promise<void> {
     const rowKeys = await this.storage.getAllKeys().catch((): string[] => []);
     const superseded = rowKeys
       .filter((rowKey) => ROW_KEY.test(rowKey))
       .sort()
       .flatMap((rowKey) => {
         const [, fetchedAt, size, key = ''] = ROW_KEY.exec(rowKey) ?? [];
-        return enlist(listings, key, { rowKey, fetchedAt: Number(fetchedAt), size: Number(size) });
+        return this.enlist(key, { rowKey, fetchedAt: Number(fetchedAt), size: Number(size) });
       });
     await this.remove(superseded);
-    return listings;
   }
 
   private async store(entries: readonly [string, CachedBody][]): Promise<void> {
-    const listings = await this.list();
+    await this.load();
     const superseded: string[] = [];
     const rows = entries.map(([key, { body, fetchedAt }]): [string, string] => {
       const text = JSON.stringify(body);
       const size = key.length + text.length;
       const rowKey = `cache/${fetchedAt}/${size}/${key}`;
-      superseded.push(...enlist(listings, key, { rowKey, fetchedAt, size }));
+      superseded.push(...this.enlist(key, { rowKey, fetchedAt, size }));
       return [rowKey, text];
     });
     await this.remove(superseded);
@@ -112,12 +118,12 @@ export class CacheRows {
   private async remove(rowKeys: string[]): Promise<void> {
     if (rowKeys.length > 0) await this.storage.multiRemove(rowKeys).catch(() => undefined);
   }
-}
 
-/** Lists a row as the newest, and returns the row that it replaces, if any. */
-function enlist(listings: Map<string, Listing>, key: string, listing: Listing): string[] {
-  const older = listings.get(key);
-  listings.delete(key);
-  listings.set(key, listing);
-  return older ? [older.rowKey] : [];
+  /** Lists a row as the newest, and returns the row that it replaces, if any. */
+  private enlist(key: string, listing: Listing): string[] {
+    const older = this.listings.get(key);
+    this.listings.delete(key);
+    this.listings.set(key, listing);
+    return older ? [older.rowKey] : [];
+  }
 }

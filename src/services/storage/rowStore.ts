@@ -1,22 +1,14 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import { parseJson } from '@/utils/parse';
+import { isPresent } from '@/utils/collections';
 
-import { type KeyValueStorage, readTexts, type RowText, UNREADABLE } from './keyValueStorage';
+import { type KeyValueStorage, readTexts } from './keyValueStorage';
+import { decodeRow, encodeRow, type Reading, valueOf } from './rowText';
 
-const FORMAT = 1;
 const DAMAGED = 'damaged/';
-const Envelope = z.object({ format: z.int().positive(), data: z.unknown() });
 /** Android writes a row over 2 MB but can never read it back; a character takes up to three bytes. */
 const MAX_ROW_LENGTH = 650_000;
-
-export type Reading<T> =
-  | { state: 'found'; value: T }
-  | { state: 'missing' }
-  | { state: 'damaged'; text: string }
-  /** Unreadable for now, or written by a newer version: never to be written over. */
-  | { state: 'locked'; mayPass: boolean };
 
 export type StorageTrouble = 'unsaved' | 'damaged' | 'locked';
 
@@ -26,17 +18,14 @@ interface Hooks {
   onAllSaved(): void;
 }
 
-function decode<T>(text: RowText, schema: z.ZodType<T>): Reading<T> {
-  if (text === null) return { state: 'missing' };
-  if (text === UNREADABLE) return { state: 'locked', mayPass: true };
-  const envelope = Envelope.safeParse(parseJson(text)).data;
-  if (envelope && envelope.format > FORMAT) return { state: 'locked', mayPass: false };
-  const parsed = schema.safeParse(envelope?.data);
-  return parsed.success ? { state: 'found', value: parsed.data } : { state: 'damaged', text };
-}
-
-export function valueOf<T>(reading: Reading<T> | undefined): T | undefined {
-  return reading?.state === 'found' ? reading.value : undefined;
+/**
+ * A small row worked out from a large one, so that a list can be read without its items. It is removed before its
+ * source changes and written after, so a kill can leave it missing but never wrong.
+ */
+export interface Summary<Source, T> {
+  keyOf(sourceKey: string): string;
+  schema: z.ZodType<T>;
+  of(source: Source): T;
 }
 
 /** Versioned, validated rows. Work is done in the order asked for, and each change is one write. */
@@ -59,19 +48,36 @@ export class RowStore {
     });
   }
 
+  /** Summaries that are missing are made from their sources, and stored for the next time. */
+  readSummaries<Source, T>(
+    keys: readonly string[],
+    schema: z.ZodType<Source>,
+    summary: Summary<Source, T>,
+  ): Promise<T[]> {
+    return this.inTurn(async () => {
+      await this.applyQueued();
+      const stored = (await this.decode(keys.map(summary.keyOf), summary.schema)).map(valueOf);
+      const lacking = keys.filter((_, index) => !stored[index]);
+      const sources = (await this.readNow(lacking, schema)).map(valueOf);
+      const made = sources.map((source) => (source ? summary.of(source) : undefined));
+      await this.storeSummaries(lacking, made, summary);
+      return [...stored, ...made].filter(isPresent);
+    });
+  }
+
   keys(prefix: string): Promise<string[]> {
     return this.inTurn(async () => {
       await this.applyQueued();
-      const all = new Set([...(await this.storage.getAllKeys()), ...this.unsaved.keys()]);
-      return [...all].filter((key) => key.startsWith(prefix) && this.unsaved.get(key) !== null);
+      return this.keysNow([prefix]);
     });
   }
 
   /** Applies a change to what is stored now, not to what was last seen. Undefined stands for no row. */
-  update<T>(
+  update<T, Short>(
     key: string,
     schema: z.ZodType<T>,
     change: (stored: T | undefined) => T | undefined,
+    summary?: Summary<T, Short>,
   ): Promise<void> {
     const attempt = async (): Promise<boolean> => {
       const [reading] = await this.readNow([key], schema);
@@ -80,7 +86,12 @@ export class RowStore {
       const data = change(stored);
       if (reading?.state === 'damaged') await this.commit(`${DAMAGED}${key}`, reading.text);
       else if (data === stored) return true;
-      await this.commit(key, data === undefined ? null : JSON.stringify({ format: FORMAT, data }));
+
+      const [before, after] = [stored, data].map((value) => (value ? summary?.of(value) : undefined));
+      const changesSummary = summary && (!before || JSON.stringify(before) !== JSON.stringify(after));
+      if (changesSummary && reading?.state !== 'missing') await this.commit(summary.keyOf(key), null);
+      await this.commit(key, encodeRow(data, schema));
+      if (changesSummary) await this.storeSummaries([key], [after], summary);
       return true;
     };
     return this.inTurn(async () => {
@@ -92,13 +103,13 @@ export class RowStore {
   }
 
   /** The copies of damaged rows go too. Resolves to whether the device took it. */
-  async removeAll(prefix: string): Promise<boolean> {
+  async removeAll(prefixes: readonly string[]): Promise<boolean> {
     try {
-      const keys = [...(await this.keys(prefix)), ...(await this.keys(DAMAGED + prefix))];
       await this.inTurn(async () => {
+        const keys = await this.keysNow([...prefixes, ...prefixes.map((prefix) => DAMAGED + prefix)]);
         if (keys.length > 0) await this.storage.multiRemove(keys);
         keys.forEach((key) => this.unsaved.delete(key));
-        this.queued = this.queued.filter(({ key }) => !key.startsWith(prefix));
+        this.queued = this.queued.filter(({ key }) => !prefixes.some((prefix) => key.startsWith(prefix)));
       });
     } catch {
       return false;
@@ -133,13 +144,39 @@ export class RowStore {
     if (hadTrouble && this.queued.length === 0) await this.saveWaiting();
   }
 
-  private async readNow<T>(keys: readonly string[], schema: z.ZodType<T>): Promise<Reading<T>[]> {
+  /** In the order of the prefixes. */
+  private async keysNow(prefixes: readonly string[]): Promise<string[]> {
+    const all = [...new Set([...(await this.storage.getAllKeys()), ...this.unsaved.keys()])];
+    return prefixes.flatMap((prefix) =>
+      all.filter((key) => key.startsWith(prefix) && this.unsaved.get(key) !== null),
+    );
+  }
+
+  private async decode<T>(keys: readonly string[], schema: z.ZodType<T>): Promise<Reading<T>[]> {
     const texts = keys.length > 0 ? await readTexts(this.storage, keys) : [];
-    return keys.map((key, index) => {
-      const reading = decode((this.unsaved.has(key) ? this.unsaved.get(key) : texts[index]) ?? null, schema);
-      if (reading.state === 'damaged' || reading.state === 'locked') this.hooks.onTrouble(reading.state);
-      return reading;
+    return keys.map((key, index) =>
+      decodeRow(key, (this.unsaved.has(key) ? this.unsaved.get(key) : texts[index]) ?? null, schema),
+    );
+  }
+
+  private async readNow<T>(keys: readonly string[], schema: z.ZodType<T>): Promise<Reading<T>[]> {
+    const readings = await this.decode(keys, schema);
+    for (const { state } of readings)
+      if (state === 'damaged' || state === 'locked') this.hooks.onTrouble(state);
+    return readings;
+  }
+
+  /** A summary that the device refuses is no loss, so nothing is cleared for it and nobody is told. */
+  private async storeSummaries<Source, T>(
+    sourceKeys: readonly string[],
+    values: readonly (T | undefined)[],
+    { keyOf, schema }: Summary<Source, T>,
+  ): Promise<void> {
+    const rows = sourceKeys.flatMap((key, index): [string, string][] => {
+      const text = encodeRow(values[index], schema);
+      return text && !this.unsaved.has(key) ? [[keyOf(key), text]] : [];
     });
+    if (rows.length > 0) await this.storage.multiSet(rows).catch(() => undefined);
   }
 
   private async commit(key: string, text: string | null): Promise<void> {

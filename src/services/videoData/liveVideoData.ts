@@ -2,16 +2,18 @@ import DataLoader from 'dataloader';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
+import { Failure } from '@/domain/model/failure';
 import { Channel, Count, SearchPage, Upload, Video } from '@/domain/model/video';
 import type { Cacheable, ResponseCache } from '@/services/responseCache';
-import { isPresent } from '@/utils/collections';
+import { countWhere, isPresent } from '@/utils/collections';
 
-import { PAGE_SIZE, type SearchQuery, type VideoData, type VideoRequests } from './types';
+import { withRetries } from './retries';
+import { type LookUpPolicy, PAGE_SIZE, type SearchQuery, type VideoData, type VideoRequests } from './types';
 
 export const MAX_SEARCHES_IN_FLIGHT = 6;
 
 /** Counts a search against the day's allowance, or refuses it. */
-export type SearchMeter = <T>(leave: number, search: () => Promise<T>) => Promise<T>;
+export type SearchMeter = <T>(searchesToKeep: number, search: () => Promise<T>) => Promise<T>;
 
 const MaybeVideo = Video.nullable();
 const MaybeChannel = Channel.nullable();
@@ -22,9 +24,15 @@ const searchEntry = ({ phrase, locale, pageToken = '' }: SearchQuery): Cacheable
   schema: SearchPage,
 });
 
+/** A cached "not found" is never trusted, as the thing may be public by now. */
+const reuseUnder =
+  ({ fresh }: LookUpPolicy = {}) =>
+  (held: unknown): boolean =>
+    !fresh && isPresent(held);
+
 /** Ids asked for in the same moment share requests of up to 50. */
 function pooled<T>(request: (ids: readonly string[]) => Promise<T[]>): DataLoader<string, T> {
-  return new DataLoader(request, {
+  return new DataLoader((ids) => withRetries(() => request(ids)), {
     cache: false,
     maxBatchSize: PAGE_SIZE,
     // The default moment differs between a phone, a browser and Node.
@@ -32,7 +40,7 @@ function pooled<T>(request: (ids: readonly string[]) => Promise<T[]>): DataLoade
   });
 }
 
-/** YouTube's API behind the cache, the request pools and the day's allowance. */
+/** YouTube's API behind the cache, the request pools, retries and the day's allowance. */
 export function createLiveVideoData(
   requests: VideoRequests,
   cache: ResponseCache,
@@ -49,28 +57,36 @@ export function createLiveVideoData(
     id ? cache.get({ key: ['subscribers', id], schema: Count }, () => subscriberPool.load(id)) : null;
 
   return {
-    async search(query, { reuse = () => true, leave = 0, guard } = {}) {
+    async search(query, { reuse = () => true, searchesToKeep = 0, signal } = {}) {
       const entry = searchEntry(query);
       const held = await cache.peek(entry);
       if (held && reuse(held)) return held;
-      // The cache is asked again, since another tool may have made this search while it waited its turn.
-      const spend = (): Promise<SearchPage> =>
-        cache.get(entry, () => meter(leave, () => requests.search(query)), reuse);
-      return inTurn(() => (guard ? guard(spend) : spend()));
+      // YouTube charges for each attempt.
+      const attempt = (): Promise<SearchPage> => meter(searchesToKeep, () => requests.search(query));
+      return inTurn(() => {
+        if (signal?.aborted) throw new Failure('stopped');
+        // The cache is asked again, since another tool may have made this search while it waited its turn.
+        return cache.get(entry, () => withRetries(attempt, signal), reuse);
+      });
     },
     videos: (ids) => Promise.all(ids.map((id) => video(id))),
-    video: (id) => video(id, isPresent),
+    video: (id, policy) => video(id, reuseUnder(policy)),
     subscribers: (channelIds) => Promise.all(channelIds.map(subscribers)),
-    channel: (ref) =>
+    channel: (ref, policy) =>
       cache.get(
         { key: ['channel', ref.kind, ref.name], schema: MaybeChannel },
-        () => requests.channel(ref),
-        isPresent,
+        () => withRetries(() => requests.channel(ref)),
+        reuseUnder(policy),
       ),
-    uploads: (channel, count) =>
-      cache.get({ key: ['uploads', channel.id, String(count)], schema: Uploads }, () =>
-        requests.uploads(channel, count),
+    uploads: (channel, count, policy) =>
+      cache.get(
+        { key: ['uploads', channel.id, String(count)], schema: Uploads },
+        () => withRetries(() => requests.uploads(channel, count)),
+        reuseUnder(policy),
       ),
-    isFree: async (query) => isPresent(await cache.peek(searchEntry(query))),
+    freePage: (query) => cache.peek(searchEntry(query)),
+    costOf: (phrases, locale) =>
+      countWhere([...new Set(phrases)], (phrase) => !cache.has(searchEntry({ phrase, locale }))),
+    subscribeToCosts: (listener) => cache.subscribe('search', listener),
   };
 }

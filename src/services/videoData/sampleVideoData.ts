@@ -42,22 +42,24 @@ export function createSampleVideoData(): SampleVideoData {
   const video: VideoData['video'] = (wanted) =>
     answer(({ videos }) => (failure ? null : videos.find(({ id }) => id === wanted)));
 
+  const search: VideoData['search'] = ({ phrase, pageToken }) =>
+    answer((catalogue) => {
+      const matches = catalogue.search(phrase);
+      const start = Number(pageToken ?? 0);
+      const end = start + PAGE_SIZE;
+      if (matches.length === 0) return undefined;
+      return {
+        hits: matches.slice(start, end).map(({ id, channelId }) => ({ videoId: id, channelId })),
+        totalResults: matches.length,
+        nextPageToken: end < matches.length ? String(end) : null,
+        fetchedAt: toIso(Date.now()),
+      };
+    });
+
   return {
-    search: ({ phrase, pageToken }) =>
-      answer(({ search }) => {
-        const matches = search(phrase);
-        const start = Number(pageToken ?? 0);
-        const end = start + PAGE_SIZE;
-        if (matches.length === 0) return undefined;
-        return {
-          hits: matches.slice(start, end).map(({ id, channelId }) => ({ videoId: id, channelId })),
-          totalResults: matches.length,
-          nextPageToken: end < matches.length ? String(end) : null,
-          fetchedAt: toIso(Date.now()),
-        };
-      }),
+    search,
     video,
-    videos: (ids) => Promise.all(ids.map(video)),
+    videos: (ids) => Promise.all(ids.map((id) => video(id))),
     subscribers: (ids) =>
       answer(({ channels }) =>
         ids.map((wanted) => channels.find(({ id }) => id === wanted)?.subscribers ?? null),
@@ -67,7 +69,9 @@ export function createSampleVideoData(): SampleVideoData {
         channels.find(({ id, handle }) => id === name || handle === `@${name.toLowerCase()}`),
       ),
     uploads: ({ id }, count) => answer((catalogue) => latestUploads(catalogue, id).slice(0, count)),
-    isFree: async () => true,
+    freePage: search,
+    costOf: () => 0,
+    subscribeToCosts: () => () => undefined,
 
     failWith(kind) {
       failure = kind;
@@ -75,15 +79,15 @@ export function createSampleVideoData(): SampleVideoData {
 
     suggest(what, phrase = '') {
       if (what === 'topics') return SAMPLE_TOPICS.map(({ seed }) => ({ label: seed, value: seed }));
-      const { channels, search } = library();
+      const { channels, search: rank } = library();
       if (what === 'channels') {
         return channels
           .filter((_, index) => index % 6 === 0)
           .map(({ title, handle }) => ({ label: title, value: handle ?? '' }));
       }
-      const ranking = phrase ? search(phrase).slice(1, 4) : [];
+      const ranking = phrase ? rank(phrase).slice(1, 4) : [];
       const videos =
-        ranking.length > 0 ? ranking : SAMPLE_TOPICS.map(({ seed }) => search(seed)[0]).filter(isPresent);
+        ranking.length > 0 ? ranking : SAMPLE_TOPICS.map(({ seed }) => rank(seed)[0]).filter(isPresent);
       return videos.map(({ id, title }) => ({ label: title, value: `https://youtu.be/${id}` }));
     },
   };

@@ -14,9 +14,14 @@ interface SearchPolicy {
   /** Whether a cached page will do. By default it will. */
   reuse?: (page: SearchPage) => boolean;
   /** How many of the day's searches must be left over. */
-  leave?: number;
-  /** Wraps the spending of a search once its turn has come, so that a run can refuse it or see it fail. */
-  guard?: (spend: () => Promise<SearchPage>) => Promise<SearchPage>;
+  searchesToKeep?: number;
+  /** Once it is aborted, the search is not sent or retried. One that is in flight is paid for, and goes on. */
+  signal?: AbortSignal;
+}
+
+export interface LookUpPolicy {
+  /** Asks YouTube even if an answer is cached. */
+  fresh?: boolean;
 }
 
 /** YouTube's public data. Every method rejects with a Failure and nothing else. */
@@ -25,16 +30,22 @@ export interface VideoData {
   /** In the order asked for, with null for a video that is private or gone. */
   videos(ids: readonly string[]): Promise<(Video | null)[]>;
   /** For a link that the creator gave: a cached "not found" is not trusted, as the video may be public by now. */
-  video(id: string): Promise<Video | null>;
+  video(id: string, policy?: LookUpPolicy): Promise<Video | null>;
   /** In the order asked for, with null for a hidden count. */
   subscribers(channelIds: readonly string[]): Promise<(number | null)[]>;
-  channel(ref: ChannelRef): Promise<Channel | null>;
-  uploads(channel: Channel, count: number): Promise<Upload[]>;
-  /** Whether this search would use none of the day's allowance. */
-  isFree(query: SearchQuery): Promise<boolean>;
+  channel(ref: ChannelRef, policy?: LookUpPolicy): Promise<Channel | null>;
+  uploads(channel: Channel, count: number, policy?: LookUpPolicy): Promise<Upload[]>;
+  /** The page, if it can be had without spending a search. */
+  freePage(query: SearchQuery): Promise<SearchPage | undefined>;
+  /** How many searches the first pages of these phrases would spend. */
+  costOf(phrases: readonly string[], locale: SearchLocale): number;
+  /** Calls back when a cost may have fallen. */
+  subscribeToCosts(listener: () => void): () => void;
 }
 
-/** The bare requests, with no cache, pooling or allowance. */
-export type VideoRequests = Pick<VideoData, 'videos' | 'subscribers' | 'channel' | 'uploads'> & {
+/** The bare requests, with no cache, pooling, retries or allowance. */
+export interface VideoRequests extends Pick<VideoData, 'videos' | 'subscribers'> {
   search(query: SearchQuery): Promise<SearchPage>;
-};
+  channel(ref: ChannelRef): Promise<Channel | null>;
+  uploads(channel: Channel, count: number): Promise<Upload[]>;
+}

@@ -1,5 +1,4 @@
 import axios, { isAxiosError } from 'axios';
-import axiosRetry from 'axios-retry';
 import type { z } from 'zod';
 
 import { Failure } from '@/domain/model/failure';
@@ -9,6 +8,7 @@ import { isPresent, uniqueBy } from '@/utils/collections';
 import { parseUrl } from '@/utils/parse';
 import { toIso } from '@/utils/time';
 
+import { Busy } from './retries';
 import { PAGE_SIZE, type VideoRequests } from './types';
 import { classifyResponse } from './youtubeErrors';
 import * as responses from './youtubeResponses';
@@ -19,22 +19,14 @@ export interface YouTubeConnection {
   baseUrl: string;
   getKey(): string;
   timeoutMs?: number;
-  firstRetryMs?: number;
 }
 
 export function createYouTubeRequests({
   baseUrl,
   getKey,
   timeoutMs = 10_000,
-  firstRetryMs = 300,
 }: YouTubeConnection): VideoRequests {
   const http = axios.create({ baseURL: baseUrl, timeout: timeoutMs });
-  axiosRetry(http, {
-    retries: 3,
-    shouldResetTimeout: true,
-    retryCondition: (error) => classifyResponse(error.response) === 'busy',
-    retryDelay: (attempt) => firstRetryMs * 2 ** (attempt - 1) * (1 + Math.random() / 4),
-  });
 
   async function list<T>(method: string, params: object, schema: z.ZodType<T>): Promise<T> {
     const key = getKey();
@@ -44,9 +36,10 @@ export function createYouTubeRequests({
     const { data } = await http
       .get<unknown>(method, { params: { ...params, key } })
       .catch((error: unknown) => {
-        const kind = isAxiosError(error) ? classifyResponse(error.response) : 'unexpected';
+        if (!isAxiosError(error)) throw new Failure('unexpected');
+        const kind = classifyResponse(error.response);
         if (kind === 'noUploads') return { data: {} };
-        throw new Failure(kind);
+        throw kind === 'busy' ? new Busy(error.response?.headers['retry-after']) : new Failure(kind);
       });
     const parsed = schema.safeParse(data);
     if (!parsed.success) throw new Failure('unreadable');

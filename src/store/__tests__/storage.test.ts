@@ -99,7 +99,7 @@ test('the cache keeps to its cap and lifetime, oldest out first', async () => {
 describe.each([
   ['broken JSON', '{"format":1,"da', 'damaged'],
   ['the wrong shape', row({ surprise: true }), 'damaged'],
-  ['a newer format', row({ surprise: true }, 2), 'locked'],
+  ['a newer format', row({ surprise: true }, 99), 'locked'],
   ['too many bytes to read', 'x'.repeat(2_200_000), 'locked'],
 ])('a row with %s', (_fault, text, trouble) => {
   test('costs only that row', async () => {
@@ -107,8 +107,12 @@ describe.each([
     storage.capacity = Infinity;
     for (const prefix of ['history/', 'tracker/', 'shortlist/'])
       storage.put(storage.keysUnder(prefix)[0], text);
-    const { state, history } = await reopen(storage);
-    const counts = [history, state.tracker, state.shortlist].map((items) => Object.keys(items).length);
+    const { services, store, history } = await reopen(storage);
+    const entries = await Promise.all(history.map(({ key }) => services.history.read(key)));
+    const state = store.getState();
+    const counts = [entries.filter(Boolean), state.tracker, state.shortlist].map(
+      (items) => Object.keys(items).length,
+    );
     expect([counts, state.settings.theme, state.session.troubles]).toEqual([
       [1, 1, 1],
       'dark',
@@ -197,19 +201,19 @@ test('dying between any two writes loses nothing that was saved, and damages not
   }
 });
 
-describe('a background check and the open app', () => {
+describe('two browser tabs', () => {
   let api;
   let open;
-  let background;
+  let other;
   beforeEach(async () => {
     api = await testApi();
     api.pin = { videoId: 'smplhome000', rank: 12 };
     open = await filledApp({ api });
-    background = await testApp({ api, storage: open.storage });
+    other = await testApp({ api, storage: open.storage });
   });
 
   test("keep each other's changes", async () => {
-    await background.dispatch(runDailyChecks());
+    await other.dispatch(runDailyChecks());
     open.dispatch(alertsSet({ id: 'item-0', alertsOn: true }));
     await open.services.videoData.live.search({ phrase: 'sourdough', locale: LOCALE });
     await open.services.reload();
@@ -222,7 +226,7 @@ describe('a background check and the open app', () => {
   test('do not bring back a deleted item', async () => {
     open.dispatch(itemDeleted('item-0'));
     await open.flush();
-    await background.dispatch(runDailyChecks());
+    await other.dispatch(runDailyChecks());
     expect(open.storage.keysUnder('tracker/')).toEqual(['tracker/live/1']);
   });
 });

@@ -1,23 +1,30 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type SearchTally, tallyOn } from '@/domain/model/searchDay';
-
-const initialState: SearchTally = { day: '', used: 0, refused: false };
+import { newTally, tallyOn } from '@/domain/model/searchDay';
 
 export const searchesSlice = createSlice({
   name: 'searches',
-  initialState,
+  initialState: newTally(''),
   reducers: {
     searchSent(tally, { payload: day }: PayloadAction<string>) {
-      return { day, used: tallyOn(day, tally).used + 1, refused: false };
+      const today = tallyOn(day, tally);
+      return { ...today, used: today.used + 1, refused: false };
     },
-    searchFailed(tally, { payload }: PayloadAction<{ day: string; refused: boolean }>) {
+    searchRefunded(tally, { payload }: PayloadAction<{ day: string; refused: boolean }>) {
       if (tally.day !== payload.day) return;
       tally.used = Math.max(0, tally.used - 1);
       tally.refused ||= payload.refused;
     },
-    tallyRestarted: () => initialState,
+    /** Each key may belong to a project with a day's searches of its own, so the count follows the key. */
+    keySwapped(
+      tally,
+      { payload: { day, from, to } }: PayloadAction<{ day: string; from: string; to: string }>,
+    ) {
+      const { used, refused, otherKeys } = tallyOn(day, tally);
+      const { [to]: resumed, ...others } = { ...otherKeys, [from]: { used, refused } };
+      return { ...newTally(day), ...resumed, otherKeys: others };
+    },
   },
 });
 
-export const { searchSent, searchFailed, tallyRestarted } = searchesSlice.actions;
+export const { searchSent, searchRefunded, keySwapped } = searchesSlice.actions;

@@ -7,18 +7,21 @@ import type { StorageTrouble } from '@/services/storage/rowStore';
 interface Session {
   /** Live when there is a data key. */
   source: DataSource;
+  /** Changes whenever the data key does. */
+  keyId: string;
   troubles: Partial<Record<StorageTrouble, 'shown' | 'dismissed'>>;
   dailyCheckFailure: FailureKind | null;
 }
 
-const initialState: Session = { source: 'sample', troubles: {}, dailyCheckFailure: null };
+const initialState: Session = { source: 'sample', keyId: '', troubles: {}, dailyCheckFailure: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sourceChanged(session, { payload }: PayloadAction<DataSource>) {
-      session.source = payload;
+    keyLoaded(session, { payload: keyId }: PayloadAction<string>) {
+      session.keyId = keyId;
+      session.source = keyId ? 'live' : 'sample';
     },
     dailyCheckFailureSet(session, { payload: failure }: PayloadAction<FailureKind | null>) {
       session.dailyCheckFailure = failure;
@@ -33,4 +36,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sourceChanged, dailyCheckFailureSet, troubleFound, troubleDismissed } = sessionSlice.actions;
+export const { keyLoaded, dailyCheckFailureSet, troubleFound, troubleDismissed } = sessionSlice.actions;

@@ -134,7 +134,7 @@ describe('a run that is cut off', () => {
     const entry = await run();
     expect([scored(entry).length, problems(entry)]).toEqual([12, [kind]]);
     expect(api.count('search')).toBeLessThanOrEqual(18);
-    expect(searchesLeft()).toBe(kind === 'searchLimit' ? 0 : 88);
+    expect(searchesLeft()).toBe({ searchLimit: 0, keyInvalid: 88, offline: 100 - api.count('search') }[kind]);
     await expectResumeToPay(entry, 19);
   });
 

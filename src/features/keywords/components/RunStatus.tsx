@@ -32,7 +32,7 @@ export const RunProgress = memo(function RunProgress({
         <Text voice="measure" testID="run-progress">
           {dotted(progress, locale.region)}
         </Text>
-        <SearchesLeft />
+        <SearchesLeft source={entry.output.source} />
       </Row>
       <Column style={{ opacity: jobs > 0 ? 1 : 0 }}>
         <Bar label="Phrases scored" share={scored / Math.max(1, total)} />

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { Failure, type FailureKind, failureKindOf, isPassing } from '@/domain/model/failure';
 import type { KeywordRow } from '@/domain/model/keywordRun';
 import type { SearchLocale, SearchPage, Video } from '@/domain/model/video';
@@ -19,8 +21,7 @@ export type Outcome = Omit<KeywordRow, 'origin'>;
 interface Options {
   data: VideoData;
   locale: SearchLocale;
-  /** How many of the day's searches to leave. */
-  leave: number;
+  searchesToKeep: number;
   signal: AbortSignal;
   onOutcomes(outcomes: Outcome[]): void;
 }
@@ -35,6 +36,7 @@ export class Scorer {
   private haltedBy: FailureKind | null = null;
   private failuresInARow = 0;
   private readonly searches = new Map<string, Promise<SearchPage>>();
+  private readonly inTurn = pLimit(MAX_SEARCHES_IN_FLIGHT);
   private unanswered = 0;
   private lookedUp = 0;
   private waiting: (() => Promise<Outcome>)[] = [];
@@ -60,7 +62,7 @@ export class Scorer {
   }
 
   private search(phrase: string): Promise<SearchPage> {
-    const { data, locale, leave, signal } = this.options;
+    const { data, locale, searchesToKeep, signal } = this.options;
     const search =
       this.searches.get(phrase) ??
       new Promise<SearchPage>((resolve, reject) => {
@@ -75,7 +77,11 @@ export class Scorer {
           this.failuresInARow = 0;
           return page;
         };
-        data.search({ phrase, locale }, { leave, guard }).then(resolve, reject);
+        const spend = (): Promise<SearchPage> => data.search({ phrase, locale }, { searchesToKeep, signal });
+        data
+          .freePage({ phrase, locale })
+          .then((page) => page ?? this.inTurn(guard, spend))
+          .then(resolve, reject);
       });
     this.searches.set(phrase, search);
     return search;

@@ -4,7 +4,6 @@ import { seedInput } from '@/domain/input/inputs';
 import { type KeywordRun, scopedKey, workLeft } from '@/domain/model/keywordRun';
 import type { AppThunk } from '@/store/services';
 import { useAppDispatch, useAppSelector, useNow } from '@/store/hooks';
-import { countWhere } from '@/utils/collections';
 import { dotted, searchCount } from '@/utils/format';
 
 import { findRecentRun } from './recentRun';
@@ -18,10 +17,7 @@ function costToComplete(run: KeywordRun, retryModel: boolean): AppThunk<Promise<
     const { phrases, expands } = workLeft(run, retryModel);
     // With no model, the phrases come from the seed's own search.
     const searched = new Set(expands && !textModel() ? [run.seed, ...phrases] : phrases);
-    const free = await Promise.all(
-      [...searched].map((phrase) => videoData.live.isFree({ phrase, locale: run.locale })),
-    );
-    return countWhere(free, (isFree) => !isFree) + (expands ? getState().settings.phraseCount : 0);
+    return videoData.live.costOf([...searched], run.locale) + (expands ? getState().settings.phraseCount : 0);
   };
 }
 
@@ -31,7 +27,7 @@ function costOfSeed(seed: string): AppThunk<Promise<number>> {
     const recent = await dispatch(findRecentRun(seed));
     if (recent) return dispatch(costToComplete(recent.output, false));
     const { locale, phraseCount } = getState().settings;
-    return phraseCount + Number(!(await videoData.live.isFree({ phrase: seed, locale })));
+    return phraseCount + videoData.live.costOf([seed], locale);
   };
 }
 

@@ -56,7 +56,8 @@ export function runJob(entry: RunEntry, work: (job: Job) => Promise<void>): AppT
       dispatch(runChanged({ key, output: { ...current(), ...changes }, done }));
       // A run that failed before it found anything is not worth an entry.
       if (!current().expanded && !current().rows.some((row) => row.evidence)) return;
-      void (isSaved ? history.revise(currentEntry()) : history.save(currentEntry()));
+      const next = currentEntry();
+      void (isSaved ? history.revise(key, ({ pinned }) => ({ ...next, pinned })) : history.save(next));
       isSaved = true;
     }
 
@@ -78,8 +79,8 @@ export function runJob(entry: RunEntry, work: (job: Job) => Promise<void>): AppT
     }
 
     const { signal } = controller;
-    const leave = selectSearchesKept(getState(), Date.now());
-    const scorer = new Scorer({ data: videoData[source], locale, leave, signal, onOutcomes });
+    const searchesToKeep = selectSearchesKept(getState(), Date.now());
+    const scorer = new Scorer({ data: videoData[source], locale, searchesToKeep, signal, onOutcomes });
 
     function score(phrases: string[]): Promise<void> {
       dispatch(runChanged({ key, output: current(), queued: phrases }));

@@ -6,13 +6,15 @@ import { selectSearchesLeft } from '@/store/selectors';
 import { saveDataKey, saveModel } from '../connections';
 
 test.each([
-  ['the same key', DATA_KEY, 99],
-  ['no key', '', 99],
-  ['another key', 'another-key', 100],
-])('after one search, saving %s (%j) leaves %i', async (_which, key, left) => {
+  [[DATA_KEY], 99],
+  [['', DATA_KEY], 99],
+  [['another-key'], 100],
+  [['', 'another-key'], 100],
+  [['another-key', '', DATA_KEY], 99],
+])('after one search, saving the keys %j in turn leaves %i', async (keys, left) => {
   const app = await testApp({ api: await testApi() });
   await app.services.videoData.live.search({ phrase: 'yoga', locale: { region: 'US', language: 'en' } });
-  await app.dispatch(saveDataKey(key));
+  for (const key of keys) await app.dispatch(saveDataKey(key));
   expect(selectSearchesLeft(app.store.getState(), Date.now())).toBe(left);
 });
 
