@@ -10,11 +10,10 @@ import { useMemo } from 'react';
 
 import type { SearchScope } from '@/domain/model/keywordRun';
 import { LANGUAGES, type NamedCode, REGIONS } from '@/domain/language/locales';
-import type { SearchLocale } from '@/domain/model/video';
 import { useAppSelector, useServices } from '@/store/hooks';
 import { selectScope } from '@/store/selectors';
 
-import type { HandOffRoute, StackParams, TabParams, ToolParams } from './routes';
+import type { HandOffParams, HandOffRoute, StackParams, TabParams, ToolParams } from './routes';
 
 type Navigation = CompositeNavigationProp<
   NativeStackNavigationProp<StackParams>,
@@ -28,7 +27,7 @@ export function useAppNavigation(): Navigation {
 interface Moves {
   open: Navigation['push'];
   /** Opens a tool with this text in its field, and runs it. */
-  handOff(route: HandOffRoute, text: string, locale?: SearchLocale): void;
+  handOff(route: HandOffRoute, text: string, params?: HandOffParams): void;
   back(): void;
   toTab(tab: keyof TabParams): void;
 }
@@ -41,7 +40,7 @@ export function useMoves(): Moves {
     const open: Moves['open'] = (...target) => navigation.isFocused() && navigation.push(...target);
     return {
       open,
-      handOff: (route, q, locale) => open(route, { q, ticket: tickets.issue(), ...locale }),
+      handOff: (route, q, params) => open(route, { q, ticket: tickets.issue(), ...params }),
       back: () => navigation.isFocused() && navigation.goBack(),
       toTab: (tab) => navigation.navigate(tab),
     };

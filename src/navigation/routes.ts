@@ -2,14 +2,22 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { ToolId } from '@/domain/model/history';
 
-export interface ToolParams {
+/** What a hand-off brings beside its text. A link can carry these too, as any text, so readers validate them. */
+export interface HandOffParams {
+  /** Where the phrase was searched, so that its cached search serves again. */
+  region?: string;
+  language?: string;
+  /** The id of the creator's own video that ranks for the phrase. */
+  video?: string;
+  /** The phrase's score. */
+  opportunity?: number | string;
+}
+
+export interface ToolParams extends HandOffParams {
   /** Fills the main field. */
   q?: string;
   /** Runs the tool too. See `Tickets`. */
   ticket?: string;
-  /** Where a handed-off phrase was searched, so that its cached search serves again. */
-  region?: string;
-  language?: string;
   /** The History entry of the keyword run on screen, so that a reload finds it again. */
   entry?: string;
 }
