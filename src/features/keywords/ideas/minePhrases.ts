@@ -1,10 +1,10 @@
 import { MAX_SEED_LENGTH } from '@/domain/input/inputs';
 import { toPhrase } from '@/domain/input/phrase';
+import { createNameCheck } from '@/domain/language/channelNames';
 import type { Video } from '@/domain/model/video';
 import { indexText, isFunctionWord, isUnspaced, shareFound, termsOf } from '@/domain/language/words';
 import { characterCount, fold } from '@/utils/text';
 
-import { createNameCheck } from './channelNames';
 import { signatureOf } from './signature';
 
 const MAX_WORDS = 6;
