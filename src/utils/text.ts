@@ -37,15 +37,33 @@ export function lowerCase(text: string, language?: string): string {
   return lettered.toLowerCase().replace(/i\u0307/g, 'i');
 }
 
+/** Letters that people write for one another. */
+const SAME_LETTER: Record<string, string> = {
+  ı: 'i',
+  ß: 'ss',
+  ł: 'l',
+  đ: 'd',
+  ø: 'o',
+  œ: 'oe',
+  ة: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+};
+const VARIANT_LETTER = new RegExp(`[${Object.keys(SAME_LETTER).join('')}]`, 'g');
+/** The marks of й and ї stay, as those are letters of their own. */
+const ACCENT =
+  /(?<!и)\u0306|(?<!і)\u0308|[\u0300-\u0305\u0307\u0309-\u036F\u0591-\u05C7\u0640\u064B-\u065F]/g;
+
 /** For matching that ignores case and accents. */
 export function fold(text: string): string {
+  if (ALREADY_TIDY.test(text)) return text.toLowerCase();
   return tidy(text)
     .toLowerCase()
-    .replace(/ı/g, 'i')
-    .replace(/ß/g, 'ss')
     .normalize('NFD')
-    .replace(/[\u0300-\u036F\u0591-\u05C7\u064B-\u065F]/g, '')
-    .normalize('NFC');
+    .replace(ACCENT, '')
+    .normalize('NFC')
+    .replace(VARIANT_LETTER, (letter) => SAME_LETTER[letter] ?? letter);
 }
 
 /** Length as YouTube counts it: in code points. */

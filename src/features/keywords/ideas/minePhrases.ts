@@ -104,7 +104,8 @@ export function minePhrases(seed: string, videos: readonly Video[], year: number
     ({ title, tags }) => kinship([title, ...tags].filter(mentionsSeed).join(' ')) > 0.6,
   );
   const namesChannel = createNameCheck(seed, videos);
-  const isNews = (term: string): boolean => !seedTerms.includes(term) && !FILLER_TERMS.has(term);
+  const isNews = (term: string): boolean =>
+    shareFound([term], indexText(seed)) < 1 && !FILLER_TERMS.has(term);
   const isPastYear = (term: string): boolean => /^20[12]\d$/.test(term) && Number(term) < year;
 
   const found = collect(onTopic, mentionsSeed)
