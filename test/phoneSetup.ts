@@ -29,10 +29,13 @@ jest.mock('expo-background-task', () => ({
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
 // Toasts, caches and clocks all leave timers running.

@@ -58,7 +58,11 @@ export async function testApp({
       read: async (name) => secrets.get(name) ?? null,
       write: async (name, value) => void secrets.set(name, value),
     },
-    notifier: { requestPermission: async () => true, notify: async (_title, body) => void alerts.push(body) },
+    notifier: {
+      requestPermission: async () => 'granted',
+      notify: async (_title, body) => void alerts.push(body),
+      receiveTaps: () => () => undefined,
+    },
     ads: { showReward: async () => reward, Banner: () => null, Overlay: () => null },
     deviceLocale: { region: 'US', language: 'en' },
   });

@@ -5,16 +5,18 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { type ReactElement, use, useEffect, useState } from 'react';
+import { type ReactElement, use, useState } from 'react';
 
-import { MAX_INPUT_LENGTH } from '@/domain/input/inputs';
+import { Layer } from '@/components/sheet/Layer';
 import { PATHS } from '@/navigation/paths';
 import type { TabParams } from '@/navigation/routes';
-import { sharing } from '@/services/device/sharing';
-import { useServices } from '@/store/hooks';
 import { SchemeContext, usePalette } from '@/theme/useTheme';
 
 import { Navigator } from './Navigator';
+import { useArrivals } from './useArrivals';
+
+/** Clears the tab bar and the Copy and Share buttons above it. */
+const TOAST_LIFT = 132;
 
 const linking: LinkingOptions<TabParams> = {
   prefixes: [createURL('/')],
@@ -27,7 +29,6 @@ const linking: LinkingOptions<TabParams> = {
 export function NavigationRoot({ startAtHome }: { startAtHome: boolean }): ReactElement {
   const navigation = useNavigationContainerRef<TabParams>();
   const [isReady, setReady] = useState(false);
-  const { tickets } = useServices();
   const colors = usePalette();
   const theme = {
     ...DefaultTheme,
@@ -42,14 +43,7 @@ export function NavigationRoot({ startAtHome }: { startAtHome: boolean }): React
     },
   };
 
-  // A share that launched the app waits with the system until storage and navigation are ready for it.
-  useEffect(() => {
-    if (!isReady) return;
-    return sharing.receive((text) => {
-      const params = { q: text.slice(0, MAX_INPUT_LENGTH + 1), ticket: tickets.issue() };
-      navigation.navigate('Tools', { screen: 'extract', params, initial: false });
-    });
-  }, [isReady, navigation, tickets]);
+  useArrivals(navigation, isReady);
 
   return (
     <NavigationContainer
@@ -60,7 +54,9 @@ export function NavigationRoot({ startAtHome }: { startAtHome: boolean }): React
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Navigator />
+      <Layer toastLift={TOAST_LIFT}>
+        <Navigator />
+      </Layer>
     </NavigationContainer>
   );
 }

@@ -1,15 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLUMN_WIDTH, GUTTER, PINNED_TEXT, RADIUS } from '@/theme/measures';
+import { COLUMN_WIDTH, GAP, GUTTER, PINNED_TEXT, RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/useTheme';
 
 import { IconButton } from '../ui/Button';
 import { Column, Page, Pinned, Row } from '../ui/layout';
-import { TapShield, useShieldAfterClosing } from './TapShield';
 import { Text } from '../ui/Text';
+import { Layer, LayerModal } from './Layer';
+import { TapShield, useShieldAfterClosing } from './TapShield';
 import { useSheetSlide } from './useSheetSlide';
 
 interface Props {
@@ -23,62 +24,70 @@ interface Props {
   children?: ReactNode;
 }
 
+function Panel({ title, subtitle, leading, trailing, footer, onClose, children }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [offset, handleProps] = useSheetSlide(onClose);
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <Layer toastLift={(footer ? footerHeight : 0) + GAP}>
+      <Animated.View
+        style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: offset }] }]}
+      >
+        <View {...handleProps}>
+          <View style={styles.grabber} />
+          <Row gap={0} style={styles.header}>
+            {leading}
+            <Column fill gap={2} style={!!leading && styles.afterLeading}>
+              <Text role="heading" aria-level={2} voice={leading ? 'heading' : 'title'} {...PINNED_TEXT}>
+                {title}
+              </Text>
+              {!!subtitle && <Text voice="note">{subtitle}</Text>}
+            </Column>
+            {trailing}
+            <IconButton icon="close" label="Close" testID="sheet-close" onPress={onClose} />
+          </Row>
+        </View>
+        {children && <Page style={styles.body}>{children}</Page>}
+        {footer && (
+          <Pinned
+            gap={2}
+            style={styles.footer}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </Pinned>
+        )}
+      </Animated.View>
+    </Layer>
+  );
+}
+
 export function Sheet(props: Props): ReactElement | null {
-  const { title, subtitle, leading, trailing, footer, onClose, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isInFront = useIsFocused();
-  const [offset, handleProps] = useSheetSlide(onClose);
   const shieldProps = useShieldAfterClosing();
 
   // A share or a link can bring another screen to the front, and the sheet must not cover it.
   if (!isInFront) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        {...shieldProps}
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + 16 }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <Animated.View
-          style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: offset }] }]}
-        >
-          <View {...handleProps}>
-            <View style={styles.grabber} />
-            <Row gap={0} style={styles.header}>
-              {leading}
-              <Column fill gap={2} style={!!leading && styles.afterLeading}>
-                <Text role="heading" aria-level={2} voice={leading ? 'heading' : 'title'} {...PINNED_TEXT}>
-                  {title}
-                </Text>
-                {!!subtitle && <Text voice="note">{subtitle}</Text>}
-              </Column>
-              {trailing}
-              <IconButton icon="close" label="Close" testID="sheet-close" onPress={onClose} />
-            </Row>
-          </View>
-          {children && <Page style={styles.body}>{children}</Page>}
-          {footer && (
-            <Pinned gap={2} style={styles.footer}>
-              {footer}
-            </Pinned>
-          )}
-        </Animated.View>
-        <TapShield />
+    <LayerModal transparent aria-label={props.title} onRequestClose={props.onClose}>
+      <KeyboardAvoidingView {...shieldProps} behavior="padding" style={styles.shade}>
+        <View style={[styles.front, { paddingTop: insets.top + 16 }]}>
+          <Panel {...props} />
+          <TapShield />
+        </View>
+        {/* It lies behind but comes last, since a modal gives the focus to its first control. */}
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={props.onClose} />
       </KeyboardAvoidingView>
-    </Modal>
+    </LayerModal>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.shade },
+  shade: { flex: 1, backgroundColor: colors.shade },
+  front: { flex: 1, zIndex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
   sheet: {
     width: '100%',
     maxWidth: COLUMN_WIDTH,

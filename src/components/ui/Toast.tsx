@@ -1,8 +1,9 @@
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { createContext, type ReactElement, type ReactNode, use, useCallback, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, RADIUS, TARGET } from '@/theme/measures';
+import { COLUMN_WIDTH, GUTTER, RADIUS, TARGET } from '@/theme/measures';
 import { themedStyles } from '@/theme/useTheme';
 
 import { type Action, TextButton } from './Button';
@@ -15,61 +16,89 @@ interface Message {
   action?: Action;
 }
 
-/** Clears the tab bar and the Copy and Share buttons above it. */
-const LIFT = 132;
-
-const ToastContext = createContext<(message: Message) => void>(() => undefined);
-
-export function useToast(): (message: Message) => void {
-  return use(ToastContext);
+interface Toast extends Message {
+  id: string;
+  dismiss(): void;
 }
 
+const GLANCE_MS = 2500;
+const READ_AND_ACT_MS = 7000;
+/** Earlier ones come back into view as these are answered. */
+const MOST_SHOWN = 3;
+
+const ShowContext = createContext<(message: Message) => void>(() => undefined);
+const ToastsContext = createContext<readonly Toast[]>([]);
+
+export function useToast(): (message: Message) => void {
+  return use(ShowContext);
+}
+
+/** Holds the toasts apart from where they are drawn, so that they outlast a sheet. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toasts, setToasts] = useState<Toast[]>([]);
+  const show = useCallback((message: Message) => {
+    const id = randomUUID();
+    const dismiss = (): void => setToasts((shown) => shown.filter((toast) => toast.id !== id));
+    AccessibilityInfo.announceForAccessibility(message.text);
+    // It replaces only those that offer nothing, so that no Undo is lost to it.
+    setToasts((shown) => [...shown.filter(({ action }) => action), { ...message, id, dismiss }]);
+    setTimeout(dismiss, message.action || message.problem ? READ_AND_ACT_MS : GLANCE_MS);
+  }, []);
+
+  return (
+    <ShowContext value={show}>
+      <ToastsContext value={toasts}>{children}</ToastsContext>
+    </ShowContext>
+  );
+}
+
+function ToastCard({ text, problem, action, dismiss }: Toast): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="status" style={[styles.toast, !action && styles.untouchable]}>
+      <Icon
+        name={problem ? 'alert-circle-outline' : 'checkmark-circle-outline'}
+        color={problem ? 'bad' : 'good'}
+      />
+      <Text style={styles.text}>{text}</Text>
+      {action && (
+        <TextButton
+          {...action}
+          onPress={() => {
+            dismiss();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Draws the toasts, `lift` above the foot of the screen. */
+export function Toasts({ lift }: { lift: number }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [message, setMessage] = useState<Message | null>(null);
-
-  useEffect(() => {
-    if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(() => setMessage(null), message.action || message.problem ? 7000 : 2500);
-    return () => clearTimeout(timer);
-  }, [message]);
-
-  const action = message?.action;
+  const toasts = use(ToastsContext).slice(-MOST_SHOWN);
   return (
-    <ToastContext value={setMessage}>
-      {children}
-      {message && (
-        <View
-          role="status"
-          style={[styles.toast, { bottom: insets.bottom + LIFT, pointerEvents: action ? 'auto' : 'none' }]}
-        >
-          <Icon
-            name={message.problem ? 'alert-circle-outline' : 'checkmark-circle-outline'}
-            color={message.problem ? 'bad' : 'good'}
-          />
-          <Text style={styles.text}>{message.text}</Text>
-          {action && (
-            <TextButton
-              label={action.label}
-              onPress={() => {
-                setMessage(null);
-                action.onPress();
-              }}
-            />
-          )}
-        </View>
-      )}
-    </ToastContext>
+    <View style={[styles.stack, { bottom: insets.bottom + lift }]}>
+      {toasts.map((toast) => (
+        <ToastCard key={toast.id} {...toast} />
+      ))}
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  toast: {
+  stack: {
     position: 'absolute',
-    left: GUTTER * 1.5,
-    right: GUTTER * 1.5,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    paddingHorizontal: GUTTER * 1.5,
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+  toast: {
     minHeight: TARGET + 4,
     flexDirection: 'row',
     alignItems: 'center',
@@ -81,5 +110,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: '0 6px 18px rgba(0, 0, 0, 0.25)',
   },
+  untouchable: { pointerEvents: 'none' },
   text: { flex: 1, paddingVertical: 8 },
 }));

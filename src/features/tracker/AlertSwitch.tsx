@@ -6,25 +6,32 @@ import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { RANK_DEPTH, type TrackedItem } from '@/domain/model/tracking';
+import type { AlertPermission } from '@/services/device/types';
 import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
 import { alertsSet } from '@/store/slices/tracker';
 import { usePalette } from '@/theme/useTheme';
 import { counted } from '@/utils/format';
+
+const REFUSALS: Record<Exclude<AlertPermission, 'granted'>, string> = {
+  denied: 'Notifications are turned off for this app. Allow them in system settings, then try again.',
+  noChannel:
+    'Android could not create the channel for rank alerts. Allow notifications in system settings, then try again.',
+  unavailable: 'Notifications could not be set up on this device, so it could not ask for permission.',
+};
 
 export function AlertSwitch({ item }: { item: TrackedItem }): ReactElement {
   const dispatch = useAppDispatch();
   const colors = usePalette();
   const { notifier } = useServices();
   const threshold = useAppSelector((state) => state.settings.alertThreshold);
-  const [permission, setPermission] = useState<'asking' | 'denied' | null>(null);
-
+  const [permission, setPermission] = useState<AlertPermission | 'asking' | null>(null);
   const isOn = item.alertsOn || permission === 'asking';
 
   async function change(wanted: boolean): Promise<void> {
     setPermission(wanted ? 'asking' : null);
-    const alertsOn = wanted && (await notifier.requestPermission().catch(() => false));
-    dispatch(alertsSet({ id: item.id, alertsOn }));
-    setPermission(wanted && !alertsOn ? 'denied' : null);
+    const answer = wanted ? await notifier.requestPermission().catch(() => 'unavailable' as const) : null;
+    dispatch(alertsSet({ id: item.id, alertsOn: answer === 'granted' }));
+    setPermission(answer);
   }
 
   return (
@@ -44,10 +51,10 @@ export function AlertSwitch({ item }: { item: TrackedItem }): ReactElement {
           {...Platform.select({ web: { activeThumbColor: colors.accentEdge } })}
         />
       </Row>
-      {permission === 'denied' && (
+      {permission && permission !== 'asking' && permission !== 'granted' && (
         <Notice
           problem
-          message="Notifications are turned off for this app. Allow them in system settings, then try again."
+          message={REFUSALS[permission]}
           actions={
             notifier.openSettings && [{ label: 'Open system settings', onPress: notifier.openSettings }]
           }

@@ -35,7 +35,7 @@ function check(id: string, manual: boolean): AppThunk<Promise<void>> {
       const alert = alertText(before, finding.rank, getState().settings.alertThreshold);
       const title = dotted(item.source === 'sample' && 'Sample', item.keyword, item.videoTitle);
       // Permission can be withdrawn at any time, and the check stands without its alert.
-      if (alert) await notifier.notify(title, alert).catch(() => undefined);
+      if (alert) await notifier.notify(title, alert, id).catch(() => undefined);
     });
   };
 }

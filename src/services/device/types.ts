@@ -8,10 +8,15 @@ export interface Vault {
   write(name: SecretName, value: string): Promise<void>;
 }
 
+/** `noChannel`: not granted, and Android may never have asked, as the alerts' channel could not be created. */
+export type AlertPermission = 'granted' | 'denied' | 'noChannel' | 'unavailable';
+
 export interface Notifier {
   /** Asks only if it has not been granted already. */
-  requestPermission(): Promise<boolean>;
-  notify(title: string, body: string): Promise<void>;
+  requestPermission(): Promise<AlertPermission>;
+  notify(title: string, body: string, itemId: string): Promise<void>;
+  /** Reports each tapped alert's item once, starting with one that launched the app. Returns a way to stop. */
+  receiveTaps(onTap: (itemId: string) => void): () => void;
   /** Absent where the app cannot open them. */
   openSettings?: () => void;
 }
