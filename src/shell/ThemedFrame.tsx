@@ -6,6 +6,7 @@ import { Appearance, Platform, StyleSheet, useColorScheme, View } from 'react-na
 import { useAppSelector } from '@/store/hooks';
 import { COLUMN_WIDTH } from '@/theme/measures';
 import { PALETTES } from '@/theme/palettes';
+import { ReducedMotionContext, useSystemReducedMotion } from '@/theme/useReducedMotion';
 import { SchemeContext } from '@/theme/useTheme';
 
 /** Applies the theme, to the system's own parts too, and keeps the app to one centred column. */
@@ -14,6 +15,7 @@ export function ThemedFrame({ children }: { children: ReactNode }): ReactElement
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? system : choice;
   const { page } = PALETTES[scheme];
+  const isMotionReduced = useSystemReducedMotion();
 
   useEffect(() => {
     if (Platform.OS !== 'web') Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
@@ -24,7 +26,9 @@ export function ThemedFrame({ children }: { children: ReactNode }): ReactElement
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View testID={`theme-${scheme}`} style={[styles.window, { backgroundColor: page }]}>
-        <View style={styles.column}>{children}</View>
+        <View style={styles.column}>
+          <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
+        </View>
       </View>
     </SchemeContext>
   );

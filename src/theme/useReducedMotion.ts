@@ -1,19 +1,19 @@
-import { useSyncExternalStore } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-// Shared, so that something that appears already knows the answer that the navigator asked for at start-up.
-let isReduced = false;
-
-function watch(onChange: () => void): () => void {
-  const note = (value: boolean): void => {
-    isReduced = value;
-    onChange();
-  };
-  void AccessibilityInfo.isReduceMotionEnabled().then(note);
-  const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', note);
-  return () => subscription.remove();
-}
+/** Filled once, above the screens, so that something that appears knows the answer from its first frame. */
+export const ReducedMotionContext = createContext(false);
 
 export function useReducedMotion(): boolean {
-  return useSyncExternalStore(watch, () => isReduced);
+  return use(ReducedMotionContext);
+}
+
+export function useSystemReducedMotion(): boolean {
+  const [isReduced, setReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
 }

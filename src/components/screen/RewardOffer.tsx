@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import type { RewardOutcome } from '@/services/ads';
 import { useAppDispatch } from '@/store/hooks';
@@ -31,12 +31,17 @@ export function RewardOffer({
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [missed, setMissed] = useState<string>();
+  const isWatching = useRef(false);
 
   async function watch(): Promise<void> {
+    // The second tap of a double tap comes before the video covers the button.
+    if (isWatching.current) return;
+    isWatching.current = true;
     setMissed(undefined);
     const outcome = await dispatch(earnReward(reward));
+    isWatching.current = false;
     if (outcome === 'completed') toast({ text: WORDING[reward].earned });
-    else if (outcome) setMissed(MISSED[outcome]);
+    else setMissed(MISSED[outcome]);
   }
 
   return (

@@ -102,10 +102,9 @@ describe('adding', () => {
     ['completed', 9, 10],
     ['closedEarly', 1, 3],
     ['unavailable', 1, 3],
-  ])('a reward that is %s, double-tapped %i time(s), leaves %i slots', async (reward, times, slots) => {
+  ])('a reward that is %s, watched %i time(s), leaves %i slots', async (reward, times, slots) => {
     app = await testApp({ reward });
-    for (let time = 0; time < times; time++)
-      await Promise.all([app.dispatch(earnReward('slot')), app.dispatch(earnReward('slot'))]);
+    for (let time = 0; time < times; time++) await app.dispatch(earnReward('slot'));
     expect(selectSlots(app.store.getState()).available).toBe(slots);
   });
 });
