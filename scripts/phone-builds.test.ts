@@ -1,8 +1,8 @@
 // Checks what can be checked of the Android and iOS builds without either SDK.
 import assert from 'node:assert/strict';
-import { readdirSync, statSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { test } from 'node:test';
+import { before, describe, test } from 'node:test';
 
 import { expo } from './expo';
 
@@ -65,4 +65,45 @@ test('iOS runs background checks, receives shares, and asks only for the local n
     Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription')),
     ['NSLocalNetworkUsageDescription'],
   );
+});
+
+test('iOS has the scene life cycle, without which iOS 27 stops the app', () => {
+  const [scene] =
+    ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+});
+
+test('iOS asks for no push entitlement, which a free account cannot sign', () => {
+  assert.deepEqual(Object.keys(ios.entitlements), ['com.apple.security.application-groups']);
+});
+
+test('`npm start` lets the CLI sign in, as Expo Go on an iPhone needs', () => {
+  assert.doesNotMatch(JSON.parse(readFileSync('package.json', 'utf8')).scripts.start, /offline/i);
+});
+
+describe('the generated native projects', () => {
+  // A copy, since generating them also rewrites package.json.
+  const COPY = '.build/native';
+  const generated = (path) => readFileSync(join(COPY, path), 'utf8');
+
+  before(() => {
+    rmSync(COPY, { recursive: true, force: true });
+    for (const path of ['app.json', 'package.json', 'assets', 'plugins'])
+      cpSync(path, join(COPY, path), { recursive: true });
+    expo(`prebuild ${COPY} --no-install`);
+  });
+
+  test('Android drops a replayed share before anything reads it', () => {
+    assert.match(
+      generated('android/app/src/main/java/app/videoseotoolkit/MainActivity.kt'),
+      /fun onCreate[^]*LAUNCHED_FROM_HISTORY[^]*ACTION_SEND[^]*intent = [^]*super\.onCreate/,
+    );
+  });
+
+  test('iOS leaves its window to the scene, and is signed without push', () => {
+    const delegate = generated('ios/VideoSEOToolkit/AppDelegate.swift');
+    assert.match(delegate, /ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(delegate, /UIWindow\(frame/);
+    assert.doesNotMatch(generated('ios/VideoSEOToolkit/VideoSEOToolkit.entitlements'), /aps-environment/);
+  });
 });
