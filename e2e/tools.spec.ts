@@ -73,7 +73,7 @@ test('a description flags its chapters, guards its text and copies whole', async
   await app.tap('tool-run', 'copy');
   const copied = await app.clipboard();
   expect(copied).toMatch(
-    /^Want to bake sourdough\?[^]+\n\n0:00 Part 1\n0:45 Part 2\n2:00 Part 3\n\n#bakesourdough #\w+ #\w+$/,
+    /^How to Bake Sourdough: [^]+\n\n0:00 Part 1\n0:45 Part 2\n2:00 Part 3\n\n#howtobakesourdough #\w+ #\w+$/,
   );
   await expect(app.id('description-counter')).toHaveText(`${copied.length}/5000`);
   await app.tap('back');

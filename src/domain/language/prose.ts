@@ -1,55 +1,95 @@
+import { listOf } from '@/utils/collections';
 import { capitalize, characterCount, lowerCase } from '@/utils/text';
 
-import { isFunctionWord, isUnspaced } from './words';
+import { isFunctionWord } from './words';
 
-const SMALL_WORD = /^(?:a|an|the|and|or|but|of|in|on|at|to|for|from|with|by|as|vs)$/;
-const APPLE_NAME = /^i(phone|pad|mac|pod)s?$/;
+/** Dots, "@" and "#" stay with their word, so that "node.js" and "@name" gain no capital inside. */
+const WORD = /(?:[@#]|(?<!\S)\.)?[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}_]|(?:\.'?|')(?=[\p{L}\p{N}]))*/gu;
+const SMALL_WORD = /^(?:a|an|the|and|or|but|of|in|on|at|to|for|from|with|by|as|vs)$/i;
+/** "RTX", "EC2", "ASP.NET" and "VII" are not Caps Lock. */
+const CODE_NAME = /^[B-DF-HJ-NP-TV-XZ]+$|^[IVX]+$|[\d.]/;
 
-/** "RTX" and "EC2": no vowel, or a digit. */
-const CODE_NAME = /^[B-DF-HJ-NP-TV-XZ]+$|\d/;
+/** Common names that one leading capital would misspell. */
+const NAMES = new Map(
+  listOf(`iPhone, iPhones, iPad, iPads, iMac, iPod, iOS, macOS, MacBook, AirPods, YouTube, TikTok, ChatGPT, GitHub,
+    JavaScript, TypeScript, PlayStation, .NET, AI, API, ASMR, AWS, BBQ, BMW, CPU, CSS, DIY, DJ, FIFA, FPS, GPU, GTA, HIIT,
+    HTML, NASA, NBA, NFL, PC, PDF, PHP, POV, PS4, PS5, RPG, RTX, SEO, SMP, SQL, TV, UFC, UK, USA, USB, VR, WWE, 2D, 3D, 4K,
+    II, III, IV, VII, VIII`).map((name) => [name.toLowerCase(), name]),
+);
 
-/** A few short words in capitals, such as "GTA VI", are more likely names than Caps Lock. */
+/** A few short words in capitals, such as "AWS IAM" or "LEGO 2", are more likely names than Caps Lock. */
 function isShouted(text: string): boolean {
-  const isOrdinary = (word: string): boolean =>
-    !CODE_NAME.test(word) && (word.length > 3 || SMALL_WORD.test(word.toLowerCase()));
-  return text.length > 5 && text === text.toUpperCase() && text.split(' ').some(isOrdinary);
+  const ordinary = (text.match(WORD) ?? []).filter(
+    (word) => !CODE_NAME.test(word) && !NAMES.has(word.toLowerCase()) && word !== word.toLowerCase(),
+  );
+  const longestName = ordinary.length > 1 ? 3 : 4;
+  return (
+    text === text.toUpperCase() &&
+    ordinary.some((word) => word.length > longestName || (ordinary.length > 1 && SMALL_WORD.test(word)))
+  );
 }
 
-/** Undoes Caps Lock, and spells the few names that ordinary capitals would get wrong. Other capitals are the creator's. */
-export function inPlainCase(text: string): string {
+/** Undoes Caps Lock. Any other capitals are the creator's, and stay. */
+export function inTitleCase(text: string, language?: string): string {
   const isAllCapitals = isShouted(text);
-  return text
-    .split(' ')
-    .map((word) => (isAllCapitals && !CODE_NAME.test(word) ? lowerCase(word) : word))
-    .map((word) => word.replace(APPLE_NAME, (name) => `i${capitalize(name.slice(1))}`).replace(/^i$/, 'I'))
-    .join(' ');
+  return text.replace(WORD, (typed: string, start: number) => {
+    const [before, after] = [text.slice(0, start), text.slice(start + typed.length)];
+    const isInitial = before.endsWith('&') || after.startsWith('&');
+    if (isInitial && typed.length <= 2) return typed.toUpperCase();
+    const isInside = /[\p{L}\p{N},+#%'][ -]$/u.test(before) && /^\.?[ -][^|(–—-]/.test(after);
+    if (isInside && SMALL_WORD.test(typed) && (isAllCapitals || typed !== typed.toUpperCase()))
+      return typed.toLowerCase();
+    const word = isAllCapitals && !CODE_NAME.test(typed) ? lowerCase(typed, language) : typed;
+    return (
+      NAMES.get(typed.toLowerCase()) ?? (word === word.toLowerCase() ? capitalize(word, language) : word)
+    );
+  });
 }
 
-/** Leaves alone a word that already has a capital, such as "iPhone". */
-function withCapital(word: string): string {
-  return word === word.toLowerCase() ? capitalize(word) : word;
+function withoutLooseEnd(text: string): string {
+  return text.replace(/[\s,:;|/、，،–—-]+$/, '');
 }
 
-export function inTitleCase(text: string): string {
-  return inPlainCase(text)
-    .split(' ')
-    .map((word, index) =>
-      index > 0 && SMALL_WORD.test(word.toLowerCase()) ? word.toLowerCase() : withCapital(word),
-    )
-    .join(' ');
+/** A topic as it stands apart in a title or a hook. Only an abbreviation, such as "U.S.", keeps a last dot. */
+export function asHeading(topic: string, language: string): string {
+  return withoutLooseEnd(inTitleCase(topic, language)).replace(/(?<!\.\p{L}?)\.$/u, '');
 }
 
-/** Cuts between words, and never after a word such as "for". Empty when not even the first word fits. */
+/** Puts a heading in the place of "_". A colon after it gives way to the heading's own punctuation. */
+export function framed(frame: string, heading: string): string {
+  const colon = /(?:[?!…。؟]|\.\.)$/.test(heading) ? '' : /:(?!\d)/.test(heading) ? ' –' : ':';
+  return frame.replace(/_(:?)/, (_, hasColon) => heading + (hasColon ? colon : ''));
+}
+
+const OPENS_PHRASE =
+  listOf(`for, with, without, in, on, at, from, using, while, when, because, before, after, during, but,
+  even, until, that, which, para, avec, für, ohne, для, без`);
+
+/** Where a text can end, the surest first: after a sentence, at other punctuation, or before a further phrase. */
+const BREAKS = [
+  /(?<=[?!…؟।]|\.\.|[\p{L}\p{N}]{4}\.)\s|\n|(?<=。)/gu,
+  /[:;]\s|\s[|/•–—-]+\s|[|([【]|(?<=】)| #(?=\p{L})/gu,
+  /[,،]\s|、|(?<=[\u3040-\u9FFF]) /g,
+  // Not within the first three words, which may be a name: "Attack on Titan".
+  new RegExp(` (?<=(?:\\S+ ){3})(?=(?:${OPENS_PHRASE.join('|')}) )`, 'gi'),
+];
+
+function isWhole(text: string): boolean {
+  return !/[([【][^)\]】]*$/.test(text) && !isFunctionWord(text.split(' ').at(-1) ?? '');
+}
+
+/** The text, or an opening of it that ends where a phrase ends. Empty when none is short enough. */
 export function shortened(text: string, longest: number): string {
   if (characterCount(text) <= longest) return text;
-  const words = [...text]
-    .slice(0, longest + 1)
-    .join('')
-    .split(' ');
-  const broken = words.pop() ?? '';
-  // Text without spaces has no word breaks to keep, but a letter keeps its marks.
-  if (words.length === 0) return isUnspaced(broken) ? broken.replace(/\P{M}\p{M}*$/u, '') : '';
-  while (words.length > 1 && isFunctionWord(words.at(-1) ?? '')) words.pop();
-  const kept = words.join(' ').replace(/\s*[([][^)\]]*$/, '');
-  return kept.replace(/[\s,:;|–—-]+$/, '');
+  const room = [...text].slice(0, longest).join('').length;
+  const openings = BREAKS.map(
+    (mark) =>
+      [...text.matchAll(mark)]
+        .filter(({ index }) => index <= room)
+        .map(({ index }) => withoutLooseEnd(text.slice(0, index)))
+        .filter(isWhole)
+        .at(-1) ?? '',
+  );
+  // A break is passed over when it leaves little more than a label, such as "Live".
+  return openings.find((opening) => opening.length >= room / 5) ?? '';
 }

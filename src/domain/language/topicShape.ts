@@ -18,8 +18,13 @@ const HOW_TO = /^how (?:to|do (?:i|you)|can (?:i|you)) (.+?)\??$/i;
 const OPENS_SENTENCE =
   /^(?:how|why|what|when|where|who|which|is|are|can|do|does|should|will|i|we)(?:'\w+)? /i;
 
+/** "bake bread" of "how to bake bread". A topic that only opens with a verb can be a name: "Get Out". */
+export function askedAction(topic: string): string | undefined {
+  return topic.match(HOW_TO)?.[1];
+}
+
 export function shapeOf(topic: string): TopicShape {
-  const action = topic.match(HOW_TO)?.[1] ?? (OPENS_WITH_VERB.test(topic) ? topic : undefined);
+  const action = askedAction(topic) ?? (OPENS_WITH_VERB.test(topic) ? topic : undefined);
   if (action) return { kind: 'task', action };
   return { kind: OPENS_SENTENCE.test(topic) || topic.endsWith('?') ? 'sentence' : 'noun' };
 }

@@ -1,47 +1,61 @@
 import { isPresent } from '@/utils/collections';
 import { characterCount, lowerCase, tidy } from '@/utils/text';
 
-import { shapeOf } from '../language/topicShape';
-import { isFunctionWord, isUnspaced } from '../language/words';
+import { shortened } from '../language/prose';
+import { askedAction } from '../language/topicShape';
 
-const MAX_HASHTAG_LENGTH = 60;
-const CORE_WORDS = 3;
+/** Nobody types or taps a longer one. */
+const USABLE_LENGTH = 50;
 
-/** A valid hashtag from any text, or null when nothing valid is left. */
-function toHashtag(text: string): string | null {
-  const body = lowerCase(tidy(text))
-    .replace(/\bc\+\+/g, 'cpp')
-    .replace(/\b([cf])#/g, '$1sharp')
-    .replace(/[^\p{L}\p{M}\p{N}]|\uFE0F|\u20E3/gu, '');
-  return /\p{L}/u.test(body) && characterCount(body) <= MAX_HASHTAG_LENGTH ? `#${body}` : null;
+/** A hashtag ends at any punctuation but "_", so the symbols that carry meaning are spelled out. */
+const SPELLINGS: [symbol: RegExp, spelled: string][] = [
+  [/\bc\+\+/g, 'cpp'],
+  [/(?<=[a-z\d]\+*)\+/g, 'plus'],
+  [/(?<=\b[a-z])[#♯]/g, 'sharp'],
+  [/(?<=\b[a-g])♭/g, 'flat'],
+  [/(?<=(?<![\p{L}'])[a-z]) ?& ?(?=[a-z](?!\p{L}))/gu, 'n'],
+  [/(?<=[a-z\d] ?)&/g, 'and'],
+  [/(?<![^\s#(])\.(?=[a-z])/g, 'dot'],
+  [/(?<=\d),(?=\d{3}\b)/g, ''],
+  [/\$(\d+(?:\.\d+)?(?:[km]| [mb]illion)?)\b/g, '$1 dollar'],
+  [/(?<=\d)%(?=[ -~]*$)/g, 'percent'],
+  // "1.5" is not "15".
+  [/(?<=\d)[.,:/–-](?=\d)/g, '_'],
+];
+/** Persian and Indic scripts spell with joiners, which stay between letters. */
+const UNUSABLE =
+  /[^\p{L}\p{M}\p{N}_\u200C\u200D]|\uFE0F|\u20E3|(?<![\p{L}\p{M}])[\u200C\u200D]|[\u200C\u200D](?!\p{L})/gu;
+/** The "#" that opens a hashtag, unlike those of "C#" and "episode #5". */
+const OPENING_MARK = /(?<!(?<![\p{L}\p{N}])[a-z])#(?=[\p{N}_]*\p{L})/iu;
+
+/** A valid hashtag from any text, or null when nothing usable is left. */
+function toHashtag(text: string, language: string): string | null {
+  const body = SPELLINGS.reduce(
+    (spelling, [symbol, spelled]) => spelling.replace(symbol, spelled),
+    lowerCase(tidy(text), language),
+  ).replace(UNUSABLE, '');
+  return /\p{L}/u.test(body) && characterCount(body) <= USABLE_LENGTH ? `#${body}` : null;
 }
 
-/** The words of a topic that can stand as a hashtag: "bake", "sourdough" of "how to bake sourdough". */
-function subjectWords(topic: string): string[] {
-  const shape = shapeOf(topic);
-  const words = (shape.kind === 'task' ? shape.action : topic).split(' ');
-  // Every word of a short name belongs to it: "los angeles", "call of duty".
-  if (shape.kind === 'noun' && words.length <= CORE_WORDS) return words;
-  const meaningful = words.filter((word) => !isFunctionWord(word));
-  return meaningful.length > 0 ? meaningful : words;
+/** One hashtag for each text, or several where it holds several: "#yoga #calm". */
+export function toHashtags(texts: readonly string[], language: string): string[] {
+  const parts = texts.flatMap((text) => text.split(OPENING_MARK));
+  return [...new Set(parts.map((part) => toHashtag(part, language)).filter(isPresent))];
 }
 
-/** The topic as one hashtag's words: its first few that carry meaning. */
-export function topicCore(topic: string): string {
-  return subjectWords(topic).slice(0, CORE_WORDS).join(' ');
+/**
+ * The ways to name a topic in a hashtag, the fullest first. No word is picked out of it, as that can change its
+ * meaning: it loses only "how to" and, when it is too long to use, its later phrases.
+ */
+export function topicNames(topic: string, language: string): string[] {
+  const whole = topic.split(OPENING_MARK).find(Boolean)?.trim() ?? '';
+  const namesOf = (text: string): string[] =>
+    [text, askedAction(text)].filter(isPresent).filter((name) => toHashtag(name, language));
+  const names = namesOf(whole);
+  return names.length > 0 ? names : namesOf(shortened(whole, USABLE_LENGTH));
 }
 
-/** Hashtags that name the topic: the whole of it, then its longer words. */
-export function topicHashtags(topic: string): string[] {
-  const words = subjectWords(topic);
-  const whole = topic.split(' ').length <= 4 ? [topic] : [];
-  return toHashtags([
-    topicCore(topic),
-    ...whole,
-    ...words.filter((word) => (word.length > 3 && !isFunctionWord(word)) || isUnspaced(word)).reverse(),
-  ]);
-}
-
-export function toHashtags(texts: readonly string[]): string[] {
-  return [...new Set(texts.map(toHashtag).filter(isPresent))];
+/** The topic's names, then any hashtags typed into it. */
+export function topicHashtags(topic: string, language: string): string[] {
+  return toHashtags([...topicNames(topic, language), ...topic.split(OPENING_MARK).slice(1)], language);
 }

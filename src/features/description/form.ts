@@ -16,7 +16,7 @@ export const DescriptionForm = z.object({
   keywords: text(500).transform((typed) =>
     uniqueBy(
       typed
-        .split(/[,;\n、，،]/)
+        .split(/(?<!\d),|,(?!\d{3}\b)|[;\n、，،]/)
         .map(toTopic)
         .filter(Boolean),
       fold,

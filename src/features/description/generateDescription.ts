@@ -19,10 +19,11 @@ function promptFor(topic: string, keywords: readonly string[]): string {
 export function generateDescription(
   brief: DescriptionBrief,
 ): AppThunk<Promise<Draft<EntryOf<'description'>>>> {
-  return async (_dispatch, _getState, { textModel }) => {
+  return async (_dispatch, getState, { textModel }) => {
     const model = textModel();
     const { sections, fromModel } = writeDescription(
       brief,
+      getState().settings.locale.language,
       await askOrNothing(model, promptFor(brief.topic, brief.keywords)),
     );
     const output = { author: authorOf(model, fromModel, 2), ...sections };

@@ -13,8 +13,12 @@ export function generateHashtags(topic: string): AppThunk<Promise<Draft<EntryOf<
         askOrNothing(model, `List 12 ${wanted} YouTube hashtags for a video about ${JSON.stringify(topic)}.`),
       ),
     );
-    const { groups, fromModel } = hashtagGroups(topic, getState().settings.locale.language, answers);
-    const author = authorOf(model, fromModel, groups.flatMap(({ hashtags }) => hashtags).length);
+    const { groups, fromModel, fromTemplates } = hashtagGroups(
+      topic,
+      getState().settings.locale.language,
+      answers,
+    );
+    const author = authorOf(model, fromModel, fromModel + fromTemplates);
     return { tool: 'hashtags', input: topic, title: topic, sample: false, output: { author, groups } };
   };
 }

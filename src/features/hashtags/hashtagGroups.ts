@@ -1,69 +1,97 @@
-import { toHashtags, topicCore, topicHashtags } from '@/domain/metadata/hashtag';
+import { toHashtags, topicHashtags, topicNames } from '@/domain/metadata/hashtag';
 import { isLatinScript, variationsOf } from '@/domain/language/variations';
+import { indexText, shareFound, wordsOf } from '@/domain/language/words';
 import { listOf } from '@/utils/collections';
 
 const FEWEST = 5;
 const TEMPLATE_COUNT = 7;
 const MOST = 10;
+/** A longer name makes a hashtag that nobody else uses even before a word is added. */
+const LONGEST_NAME_TO_EXTEND = 30;
 
 export const GROUPS = [
   {
     name: 'Trending',
     wanted: 'broad, widely used',
-    patterns: listOf('_ video, trending _'),
-    general: listOf('trending, viral, mustwatch, newvideo, explore, trendingnow, viralvideo'),
+    endings: listOf('video'),
+    general: listOf('#trending, #viral, #mustwatch, #newvideo, #explore, #trendingnow, #viralvideo'),
   },
   {
     name: 'Niche',
     wanted: 'specific, less crowded',
-    patterns: listOf('_ tips, _ for beginners, _ guide, _ tutorial, _ community, _ ideas, _ basics'),
-    general: listOf('howto, tipsandtricks, tutorial, beginnerguide, deepdive, explained, stepbystep'),
+    endings: listOf('tips, for beginners, guide, explained, tutorial, community, ideas, basics'),
+    general: listOf('#howto, #tipsandtricks, #tutorial, #beginnerguide, #deepdive, #explained, #stepbystep'),
   },
   {
     name: 'Shorts',
     wanted: 'short-form video',
-    patterns: listOf('shorts, _ shorts, _ in 60 seconds, _ hacks'),
-    general: listOf('shorts, youtubeshorts, shortsfeed, shortvideo, quicktips, shortsvideo, in60seconds'),
+    endings: listOf('shorts, clips, hacks'),
+    general: listOf(
+      '#shorts, #youtubeshorts, #shortsfeed, #shortvideo, #quicktips, #shortsvideo, #in60seconds',
+    ),
   },
 ] as const;
+type Group = (typeof GROUPS)[number];
 
-function ownTemplates(group: (typeof GROUPS)[number], topic: string, language: string): string[] {
-  const core = topicCore(topic);
+/** A topic that names one kind of video takes no second: "cooking tips guide". */
+const VIDEO_KINDS = listOf(
+  'tips, tricks, guide, explained, tutorial, ideas, basics, hacks, clips, review, course',
+);
+
+function ownTemplates(group: Group, topic: string, language: string): string[] {
+  const name = topicNames(topic, language).at(-1);
+  if (!name || name.length > LONGEST_NAME_TO_EXTEND) return [];
   // English words are not glued to a topic in another script.
-  const native = group.name === 'Niche' ? variationsOf(core, language) : [];
-  const made = isLatinScript(core)
-    ? group.patterns.map((pattern) => pattern.replace('_', () => core))
-    : native;
-  return [...(group.name === 'Trending' ? topicHashtags(topic).slice(0, 4) : []), ...toHashtags(made)];
+  if (!isLatinScript(name)) return group.name === 'Niche' ? variationsOf(name, language) : [];
+  const holdsAny = (words: string[]): boolean => shareFound(words, indexText(name)) > 0;
+  return group.endings
+    .filter((ending) => !holdsAny(VIDEO_KINDS.includes(ending) ? VIDEO_KINDS : wordsOf(ending)))
+    .map((ending) => `${name} ${ending}`);
 }
 
-/** Three groups of five to ten, none repeated. `answers` holds the model's list for each group, empty if it has none. */
+interface Grouped {
+  groups: { name: string; hashtags: string[] }[];
+  fromModel: number;
+  fromTemplates: number;
+}
+
+/**
+ * Three groups of five to ten, none repeated, that open with the topic's own hashtag.
+ * `answers` holds the model's list for each group, empty if it has none.
+ */
 export function hashtagGroups(
   topic: string,
   language: string,
   answers: readonly (readonly string[])[],
-): { groups: { name: string; hashtags: string[] }[]; fromModel: number } {
+): Grouped {
+  const named = topicHashtags(topic, language);
+  const openings = { Trending: named, Niche: [], Shorts: ['#shorts'] };
   // Kept for their own groups, so that each of those can always reach five.
-  const reserved = new Set(GROUPS.flatMap(({ general }) => toHashtags(general).slice(-FEWEST)));
+  const reserved = new Set(
+    GROUPS.flatMap(({ general }) => general.filter((hashtag) => hashtag !== named[0]).slice(-FEWEST)),
+  );
   const used = new Set<string>();
   const take = (hashtags: readonly string[], count: number): string[] => {
     const taken = [...new Set(hashtags)].filter((hashtag) => !used.has(hashtag)).slice(0, count);
     taken.forEach((hashtag) => used.add(hashtag));
     return taken;
   };
-  const unreserved = (hashtags: string[]): string[] => hashtags.filter((hashtag) => !reserved.has(hashtag));
+  const unreserved = (texts: readonly string[]): string[] =>
+    toHashtags(texts, language).filter((hashtag) => !reserved.has(hashtag));
 
-  let fromModel = 0;
+  const counts = { fromModel: 0, fromTemplates: 0 };
   const groups = GROUPS.map((group, index) => {
-    // A model sometimes puts several hashtags in one item.
-    const written = take(
-      unreserved(toHashtags((answers[index] ?? []).flatMap((item) => item.split(/\s#/)))),
-      MOST,
-    );
-    fromModel += written.length;
-    const templates = [...unreserved(ownTemplates(group, topic, language)), ...toHashtags(group.general)];
-    const filling = written.length < FEWEST ? take(templates, TEMPLATE_COUNT - written.length) : [];
-    return { name: group.name, hashtags: [...written, ...filling] };
+    const own = take(named.slice(0, 1), 1);
+    // A model sometimes puts a whole list in one item.
+    const items = (answers[index] ?? []).flatMap((item) => item.split(/,(?!\d{3})|[;\n、،]/));
+    const written = take(unreserved(items), MOST - own.length);
+    const chosen = [...own, ...written];
+    const templates = unreserved([...openings[group.name], ...ownTemplates(group, topic, language)]);
+    const filling =
+      chosen.length < FEWEST ? take([...templates, ...group.general], TEMPLATE_COUNT - chosen.length) : [];
+    counts.fromModel += written.length;
+    counts.fromTemplates += filling.length;
+    return { name: group.name, hashtags: [...chosen, ...filling] };
   });
-  return { groups, fromModel };
+  return { groups, ...counts };
 }

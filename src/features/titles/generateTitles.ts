@@ -13,12 +13,13 @@ export function generateTitles({
   topic: string;
   tone: Tone;
 }): AppThunk<Promise<Draft<EntryOf<'titles'>>>> {
-  return async (_dispatch, _getState, { textModel }) => {
+  return async (_dispatch, getState, { textModel }) => {
     const model = textModel();
     const prompt =
       `Write ${TITLE_COUNT} different YouTube titles in the style "${tone}" for a video about ${JSON.stringify(topic)}, ` +
       'in the language of that subject. Keep each to 40 to 70 characters, with the subject near the start and no year.';
-    const { titles, fromModel } = writeTitles(topic, tone, await askOrNothing(model, prompt));
+    const { language } = getState().settings.locale;
+    const { titles, fromModel } = writeTitles({ topic, tone, language }, await askOrNothing(model, prompt));
     const output = {
       author: authorOf(model, fromModel, titles.length),
       tone,

@@ -1,49 +1,54 @@
 import type { Tone } from '@/domain/model/history';
 import { withSafeBrackets } from '@/domain/input/phrase';
-import { inTitleCase, shortened } from '@/domain/language/prose';
-import { shapeOf } from '@/domain/language/topicShape';
-import { isLatinScript } from '@/domain/language/variations';
+import { asHeading, framed, shortened } from '@/domain/language/prose';
+import { indexText, shareFound, termsOf } from '@/domain/language/words';
 import { uniqueBy } from '@/utils/collections';
-import { characterCount, fold } from '@/utils/text';
+import { characterCount, fold, tidy } from '@/utils/text';
 
 import { TEMPLATES } from './templates';
 
 export const TITLE_COUNT = 10;
 const MAX_TITLE_LENGTH = 100;
-/** Longer than this, a topic reads as a clause of its own and fits only as a heading. */
-const MOST_WORDS_INLINE = 4;
 
-function fill(template: string, subject: string): string {
-  const fitted = shortened(subject, MAX_TITLE_LENGTH - characterCount(template) + 1);
-  if (!fitted) return template.replace('_: ', '');
-  return template.replace(/[?!]$/.test(fitted) ? /_:?/ : '_', () => fitted);
+/** What a template can make of a topic, the best first. */
+const FITS = ['whole', 'repetitive', 'shortened', 'leftOut'] as const;
+
+/** "Cooking Tips: 7 Tips", or one pair of brackets after another. */
+function repeats(template: string, heading: string): boolean {
+  const doublesBrackets = /[)\]]$/.test(heading) && template.startsWith('_ (');
+  return doublesBrackets || shareFound(termsOf(template), indexText(heading)) > 0;
 }
 
-function templateTitles(topic: string, tone: Tone): string[] {
-  const { noun, task, any } = TEMPLATES[tone];
-  const shape = shapeOf(topic);
-  const [inline, subject] =
-    shape.kind === 'task' ? [task, shape.action] : [shape.kind === 'noun' ? noun : [], topic];
-  const isShort = subject.split(' ').length <= MOST_WORDS_INLINE && characterCount(subject) <= 40;
-  // "Home Workout for Seniors Tips" stumbles, so a noun with a tail stays a heading too.
-  const fitsInline =
-    isShort && isLatinScript(subject) && !(shape.kind === 'noun' && / (?:for|with|in|at|vs) /i.test(subject));
-  return [
-    ...(fitsInline ? inline : []).map((template) => fill(template, inTitleCase(subject))),
-    ...any.map((template) => fill(template, inTitleCase(topic))),
-  ];
+function fill(template: string, heading: string): { title: string; fit: (typeof FITS)[number] } {
+  const title = framed(template, heading);
+  if (characterCount(title) <= MAX_TITLE_LENGTH)
+    return { title, fit: repeats(template, heading) ? 'repetitive' : 'whole' };
+  const opening = shortened(heading, MAX_TITLE_LENGTH - characterCount(template));
+  return opening
+    ? { title: framed(template, opening), fit: 'shortened' }
+    : { title: template.replace(/^_: | \| _$|^_ \((.*)\)$/, '$1'), fit: 'leftOut' };
 }
+
+function templateTitles(heading: string, tone: Tone): string[] {
+  const filled = TEMPLATES[tone].map((template) => fill(template, heading));
+  const titles = FITS.flatMap((wanted) => filled.filter(({ fit }) => fit === wanted)).map(
+    ({ title }) => title,
+  );
+  // A topic that leaves room for no template is a title by itself.
+  return titles[0]?.includes(heading) ? titles : [shortened(heading, MAX_TITLE_LENGTH), ...titles];
+}
+
+const distinct = (titles: readonly string[]): string[] =>
+  uniqueBy(titles.filter(Boolean).map(withSafeBrackets), fold).slice(0, TITLE_COUNT);
 
 /** Always ten distinct titles that YouTube will take: the model's first, then the templates'. */
 export function writeTitles(
-  topic: string,
-  tone: Tone,
+  { topic, tone, language }: { topic: string; tone: Tone; language: string },
   answer: readonly string[],
 ): { titles: string[]; fromModel: number } {
-  const written = uniqueBy(answer.map((title) => shortened(title, MAX_TITLE_LENGTH)).filter(Boolean), fold);
-  const titles = uniqueBy([...written, ...templateTitles(topic, tone)].map(withSafeBrackets), fold).slice(
-    0,
-    TITLE_COUNT,
-  );
-  return { titles, fromModel: Math.min(TITLE_COUNT, written.length) };
+  const written = distinct(answer.map((title) => shortened(tidy(title), MAX_TITLE_LENGTH)));
+  return {
+    titles: distinct([...written, ...templateTitles(asHeading(topic, language), tone)]),
+    fromModel: written.length,
+  };
 }

@@ -67,11 +67,35 @@ test.each([
 test.each(['iphone 17', 'how to bake sourdough', `how to ${'knead '.repeat(15)}it`, 'x'.repeat(100), '17'])(
   'the hook for %j fits 150 characters, with three hashtags',
   (topic) => {
-    const { hook, hashtags } = writeDescription(brief({ topic }), []).sections;
+    const { hook, hashtags } = writeDescription(brief({ topic }), 'en', []).sections;
     expect(hook.length).toBeLessThanOrEqual(150);
     expect(new Set(hashtags).size).toBe(3);
   },
 );
+
+test.each([
+  ['the last of us part 2', 'The Last of Us Part 2: Here is', '#thelastofuspart2 #newvideo #mustwatch'],
+  ['get out', 'Get Out: Here is', '#getout #newvideo #mustwatch'],
+  ['how do i fix my bike?', 'How Do I Fix My Bike? This video', '#howdoifixmybike #fixmybike #howto'],
+])('%j stands apart in its hook, and whole in its hashtags', (topic, opening, expected) => {
+  const { hook, hashtags } = writeDescription(brief({ topic }), 'en', []).sections;
+  expect([hook.slice(0, opening.length), hashtags.join(' ')]).toEqual([opening, expected]);
+});
+
+test('keywords are listed apart from any sentence', () => {
+  const typed = brief({ keywords: '10,000 steps,is it worth it?' });
+  expect(writeDescription(typed, 'en', []).sections.body).toContain(
+    '\nIn this video: 10,000 steps, is it worth it?\n',
+  );
+});
+
+test('a model’s overlong body ends with a whole sentence', () => {
+  const { body } = writeDescription(brief(), 'en', [
+    'A hook.',
+    'Stretch, breathe and then relax. '.repeat(70),
+  ]).sections;
+  expect(body).toBe('Stretch, breathe and then relax. '.repeat(60).trim());
+});
 
 test('chapters and social links reach the description, without angle brackets, but never the model', async () => {
   const api = await testApi();

@@ -3,9 +3,11 @@ import fc from 'fast-check';
 import { Tone } from '@/domain/model/history';
 
 import { rateTitle } from '../rating';
+import { TEMPLATES } from '../templates';
 import { writeTitles } from '../writeTitles';
 
-const titlesFor = (topic, tone, answer = []) => writeTitles(topic, tone, answer).titles;
+const titlesFor = (topic, tone, language = 'en') => writeTitles({ topic, tone, language }, []).titles;
+const everyTone = (topic) => Tone.options.flatMap((tone) => titlesFor(topic, tone));
 
 test.each([
   ['Hello', 1],
@@ -19,23 +21,86 @@ test.each([
 ])('%j earns %i star(s)', (title, stars) => expect(rateTitle(title, 'yoga').stars).toBe(stars));
 
 test.each([
-  ['iphone 17', '7 iPhone 17 Tips I Wish I Had Known Sooner'],
-  ['HOME WORKOUT', '7 Home Workout Tips I Wish I Had Known Sooner'],
-  ['how to bake sourdough', '7 Simple Ways to Bake Sourdough (Ranked)'],
-  ['why do cats purr?', 'Why Do Cats Purr? 9 Essential Things to Know [Checklist]'],
-])('templates fit the shape of %j', (topic, first) => expect(titlesFor(topic, 'Listicle')[0]).toBe(first));
+  ['Hiding in Plain Sight', false],
+  [`${'x'.repeat(37)} Air`, false],
+  [`${'x'.repeat(37)} AI: More`, true],
+])('"ai" is early in %j: %s', (title, isEarly) =>
+  expect(rateTitle(title, 'ai').merits.includes('keyword early')).toBe(isEarly),
+);
+
+test('no template puts the topic inside a sentence', () => {
+  const apart = /^_: [^_]+$|^_ \([^_]+\)$|^[^_]+ \| _$/;
+  expect(
+    Object.values(TEMPLATES)
+      .flat()
+      .filter((template) => !apart.test(template)),
+  ).toEqual([]);
+});
+
+test.each([
+  ['cooking tips', /Tips.*Tips|Tips Mistakes/],
+  ['beginner guide', /Guide.*Guide/],
+  ['the witcher 3', /(the|7) The/i],
+  ['my morning routine', /(My|This) My/],
+  ['10 minute workout', /10.*10\b|\d 10/],
+  ['learn python', /Learn.*Learn/],
+  ['how to be happy', /(You|They) Be\b/],
+])('%j stands whole in every title, and never as %s', (topic, fault) => {
+  const titles = everyTone(topic);
+  expect(titles.filter((title) => fault.test(title) || !title.toLowerCase().includes(topic))).toEqual([]);
+});
+
+test.each([
+  ['iphone 17', 'iPhone 17:'],
+  ['HOME WORKOUT', 'Home Workout:'],
+  ['IRON MAN', 'Iron Man:'],
+  ['.NET 8', '.NET 8:'],
+  ['.net 8', '.NET 8:'],
+  ['ASP.NET CORE TUTORIAL', 'ASP.NET Core Tutorial:'],
+  ['LEGO 2', 'LEGO 2:'],
+  ['best ai tools', 'Best AI Tools:'],
+  ['r&b step-by-step (part one)', 'R&B Step-by-Step (Part One):'],
+  ['vitamin a', 'Vitamin A:'],
+  ['plan A for node.js', 'Plan A for Node.js:'],
+  ['why do cats purr?', 'Why Do Cats Purr?'],
+  ['zelda: the wind waker', 'Zelda: The Wind Waker –'],
+  ['life in the U.S.', 'Life in the U.S.:'],
+  ['my garden.', 'My Garden:'],
+  ['my garden -', 'My Garden:'],
+])('%j opens a title as %j', (topic, heading) =>
+  expect(titlesFor(topic, 'Listicle')[0]).toBe(`${heading} 7 Tips I Wish I Had Known Sooner`),
+);
+
+test.each([
+  ['izmir', 'İzmir'],
+  ['KADIN SAĞLIĞI', 'Kadın Sağlığı'],
+  ['iphone ipuçları', 'iPhone İpuçları'],
+])('in Turkish, %j is titled %j', (topic, heading) =>
+  expect(titlesFor(topic, 'Curious', 'tr')[0].split(':')[0]).toBe(heading),
+);
+
+test('a topic too long for any template leads whole, and is otherwise cut where a phrase ends', () => {
+  const opening = 'How to Build a Complete Outdoor Kitchen';
+  const topic = `${opening} on a Tiny Little Shoestring Budget with Old Reclaimed Timber`;
+  for (const tone of Tone.options) {
+    const [first, ...rest] = titlesFor(topic, tone);
+    expect(first).toBe(topic);
+    for (const title of rest) expect(title).toMatch(/Complete Outdoor Kitchen( on .* Budget)?(:| \(|$)/);
+  }
+});
 
 test('tones share no title, and none has a year', () => {
-  const all = Tone.options.flatMap((tone) => titlesFor('home workout', tone));
+  const all = everyTone('home workout');
   expect(new Set(all).size).toBe(60);
   expect(all.join()).not.toMatch(/20\d\d/);
 });
 
 test("the model's titles come first, mended and filled out", () => {
-  const { titles, fromModel } = writeTitles('yoga', 'Funny', [
-    'A <b> title',
+  const { titles, fromModel } = writeTitles({ topic: 'yoga', tone: 'Funny', language: 'en' }, [
+    'A <b>\ntitle',
     'a <B> TITLE',
-    `${'word '.repeat(19)}of overflowing`,
+    `${'word '.repeat(19)}with far too much`,
+    'unbroken '.repeat(12),
   ]);
   expect([titles.length, fromModel, ...titles.slice(0, 2)]).toEqual([
     10,
