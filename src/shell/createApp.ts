@@ -1,4 +1,4 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Env } from '@/config/env';
 import { defaultSettings } from '@/domain/model/settings';
@@ -58,6 +58,7 @@ export async function createApp({
   const secrets = new Secrets(vault);
   const getKey = (): string => secrets.get('dataKey') || env.videoApiKey;
   const buildModel = env.modelUrl ? { url: env.modelUrl, name: env.modelName } : null;
+  const modelAt = lruMemoize((url: string, name: string, key: string) => createChatModel({ url, name }, key));
 
   const sampleData = once(() => createSampleVideoData());
   const liveData = once(() =>
@@ -93,8 +94,8 @@ export async function createApp({
       // The creator's key goes only to the server that they entered with it.
       const own = store.getState().settings.model;
       return own
-        ? createChatModel(own, secrets.get('modelKey'))
-        : buildModel && createChatModel(buildModel, '');
+        ? modelAt(own.url, own.name, secrets.get('modelKey'))
+        : buildModel && modelAt(buildModel.url, buildModel.name, '');
     },
     async reload() {
       await Promise.all([secrets.load(), restoreSavedState(rows, store)]);
