@@ -42,3 +42,24 @@ test('a seed that names a kind of video gets no second kind, and no clause aroun
   expect(variations).toContain('python tutorial for beginners');
   expect(variations.filter((phrase) => /guide|review|worth it|get started/.test(phrase))).toEqual([]);
 });
+
+test.each([
+  ...['en', 'es', 'pt', 'fr', 'de', 'it', 'nl', 'pl', 'tr', 'id', 'vi'].map((language) => ['yoga', language]),
+  ...['python tutorial for kids', 'why cats purr', 'how to knit', 'cold brew coffee maker cleaning'].map(
+    (seed) => [seed, 'en'],
+  ),
+  ...['料理', 'ヨガ', '요리', 'йога', 'їжа', 'طبخ', 'آشپزی', 'בישול', 'योग', 'โยคะ', 'μαγειρική'].map(
+    (seed) => [seed, 'en'],
+  ),
+])('%j has ten variations or more with the language %s', (seed, language) => {
+  expect(new Set(variationsOf(seed, language)).size).toBeGreaterThanOrEqual(10);
+});
+
+test.each([
+  ['laptops', true],
+  ['yoga mat', true],
+  ['cooking', false],
+  ['the last of us', false],
+])('whether "best" goes before %j: %s', (seed, fits) => {
+  expect(variationsOf(seed, 'en').includes(`best ${seed}`)).toBe(fits);
+});

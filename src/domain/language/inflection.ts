@@ -84,7 +84,6 @@ const BY_SCRIPT: [letters: RegExp, areForms: FormTest][] = [
   [/[\u0600-\u06FF]/, arabic],
   [/[\u0900-\u097F]/, byStem(hindi)],
   [/[\u0900-\u0DFF]/, southAsian],
-  [/[a-z]/, byStem(english)],
 ];
 
 const signs = (letters: string, words: string): RegExp =>
@@ -110,6 +109,9 @@ const ENGLISH_SIGNS = signs('', 'the how and with your you this what why');
 
 /** Shorter words meet by chance, as "plan" and "planet" would in Swedish. */
 const SHORTEST_UNSIGNED = 5;
+const LONGEST_UNSIGNED_AFFIX = 3;
+/** What another form of a word may lack. */
+const LOOSE_END = /(?:i?e[ds]|ing|.)$/;
 
 /**
  * Whether two folded words are forms of one. The text around them tells the language, since a search's results can be
@@ -117,26 +119,38 @@ const SHORTEST_UNSIGNED = 5;
  */
 export function areFormsOfOneWord(one: string, other: string, context: string): boolean {
   const [shorter, longer] = one.length <= other.length ? [one, other] : [other, one];
-  if (BY_SCRIPT.some(([letters, areForms]) => letters.test(longer) && areForms(shorter, longer))) return true;
-  if (!/^[a-z]+$/.test(longer) || !longer.includes(shorter.slice(0, -1))) return false;
+  if (!/^[a-z\d]+$/.test(longer))
+    return BY_SCRIPT.some(([letters, areForms]) => letters.test(longer) && areForms(shorter, longer));
+  if (!longer.includes(shorter.replace(LOOSE_END, ''))) return false;
+  if (english(shorter) === english(longer)) return true;
+  if (/\d/.test(longer) || !longer.includes(shorter.slice(0, -1))) return false;
 
   const text = context.toLowerCase();
   if (ENGLISH_SIGNS.test(text)) return false;
-  const triesAll = shorter.length >= SHORTEST_UNSIGNED && longer.includes(shorter.replace(/[aeiouy]$/, ''));
+  const triesAll =
+    shorter.length >= SHORTEST_UNSIGNED &&
+    longer.length - shorter.length <= LONGEST_UNSIGNED_AFFIX &&
+    longer.includes(shorter.replace(/[aeiouy]$/, ''));
   return BY_SIGNS.some(([sign, areForms]) => (triesAll || sign.test(text)) && areForms(shorter, longer));
 }
 
 const SEMITIC = /[\u0590-\u06FF]/;
 const SEMITIC_PREFIX = /^(?:[وف]?(?:[بك]?ال|لل|[بل])?|ו?ש?(?:מ?ה|[בלכמ])?)(?=...)/;
 
+/** Two or three letters that the word's other forms keep. */
+export function coreOf(word: string): string {
+  if (SEMITIC.test(word)) return word.replace(SEMITIC_PREFIX, '').slice(0, 2);
+  return word.slice(0, clamp(word.search(LOOSE_END), 2, 3));
+}
+
 /** A quick first test, which spares nearly every word of a text the stemmers. */
 export function createFormSieve(word: string): (other: string) => boolean {
-  if (SEMITIC.test(word)) {
-    const core = word.replace(SEMITIC_PREFIX, '').slice(0, 2);
-    return (other) => other.includes(core);
-  }
-  const opening = word.slice(0, clamp(word.length - 3, 2, 3));
-  return (other) => other.startsWith(opening) || other.endsWith(word) || word.endsWith(other);
+  const core = coreOf(word);
+  if (SEMITIC.test(word)) return (other) => other.includes(core);
+  const mayTakePrefix = word.length > 3;
+  return (other) =>
+    other.startsWith(core) ||
+    (mayTakePrefix && other.length > 3 && (other.endsWith(word) || word.endsWith(other)));
 }
 
 /** One key for a folded word's common forms, for grouping words without comparing each pair. */

@@ -90,7 +90,7 @@ function presence(term: string, text: TextIndex): number {
 /** The share of the terms that the text holds in any of their forms, from 0 to 1. */
 export function shareFound(terms: readonly string[], text: TextIndex): number {
   const isJoinedToNext = (place: number): boolean =>
-    place >= 0 && text.words.includes(terms.slice(place, place + 2).join(''));
+    place >= 0 && place + 1 < terms.length && text.words.includes(`${terms[place]}${terms[place + 1]}`);
   const found = terms.map((term, place) =>
     isJoinedToNext(place - 1) || isJoinedToNext(place) ? 1 : presence(term, text),
   );

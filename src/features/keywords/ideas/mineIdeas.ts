@@ -1,0 +1,67 @@
+import { MAX_SEED_LENGTH } from '@/domain/input/inputs';
+import { createNameCheck } from '@/domain/language/channelNames';
+import { isPresent } from '@/utils/collections';
+import { characterCount } from '@/utils/text';
+
+import { gatherCandidates, type Candidate } from './candidates';
+import { addedWords, createGrader } from './grading';
+import type { GradedIdea, Mining } from './types';
+import { channelsOf, supportOf, usageOf } from './usage';
+
+/** `writers` counts the channels that have its words side by side. */
+type Graded = Candidate & Omit<GradedIdea, 'idea'> & { writers: number };
+
+/** More than a run can show. Only these go through the costlier checks. */
+const MOST_CHECKED = 100;
+
+function byStrength(one: Graded, other: Graded): number {
+  return (
+    Number(other.isSupported) - Number(one.isSupported) ||
+    other.writers - one.writers ||
+    Number(other.isTag) - Number(one.isTag)
+  );
+}
+
+/** No more channels use it than use a longer phrase around it. */
+function isFragment({ phrase, writers, isTag }: Graded, all: readonly Graded[]): boolean {
+  if (isTag || writers === 1) return false;
+  return all.some(
+    (other) => other.writers >= writers && other.phrase !== phrase && other.phrase.includes(phrase),
+  );
+}
+
+/** Phrases about the seed from videos' titles and tags, the strongest first. */
+export async function mineIdeas(seed: string, { videos, year, pacedMap }: Mining): Promise<GradedIdea[]> {
+  const sources = videos.map(({ video }) => video);
+  const candidates = await gatherCandidates(seed, sources, pacedMap);
+  const gradeOf = createGrader(seed, videos, year);
+  const graded = await pacedMap(candidates, (candidate): Graded | null => {
+    const grade = gradeOf(candidate);
+    return (
+      grade && {
+        ...candidate,
+        ...grade,
+        channelIds: channelsOf(grade.usage),
+        writers: channelsOf(candidate.usage).length,
+      }
+    );
+  });
+  const strongest = graded.filter(isPresent).sort(byStrength).slice(0, MOST_CHECKED);
+
+  const namesChannel = createNameCheck(seed, sources);
+  const checked = await pacedMap(strongest, (found) => {
+    if (characterCount(found.phrase) > MAX_SEED_LENGTH) return null;
+    if (isFragment(found, strongest) || namesChannel(found.phrase, found.writers)) return null;
+    // Among equals, a phrase is better when other channels use its words too.
+    const users = addedWords(found).map(({ text }) => channelsOf(usageOf(text, videos)).length);
+    return { ...found, rarestUse: Math.min(videos.length, ...users) };
+  });
+  return checked
+    .filter(isPresent)
+    .sort((a, b) => byStrength(a, b) || b.rarestUse - a.rarestUse || a.words.length - b.words.length)
+    .map(({ phrase, usage, isSupported, channelIds }) => ({
+      idea: { phrase, origin: 'videos', support: supportOf(usage) },
+      isSupported,
+      channelIds,
+    }));
+}
