@@ -106,6 +106,12 @@ describe("the seed's subject", () => {
     for (const channels of [1, 2, 6]) expect(await mined(seed, tagged(channels, seed, tag))).toEqual([]);
   });
 
+  test('"game" is only part of "gaming"', async () => {
+    expect(await mined('gaming', tagged(1, 'Gaming', 'fishing game', 'gaming desk'))).toEqual([
+      'gaming desk',
+    ]);
+  });
+
   test('part of the seed needs three channels', async () => {
     const videos = tagged(3, 'Rust tutorial', 'rust lifetimes');
     expect(await mined('rust tutorial', videos.slice(0, 1))).toEqual([]);

@@ -90,7 +90,7 @@ export function createGrader(
     );
     // "game" is a form of "gaming", but "squid game" is not about gaming.
     const isWholeSeed = terms.every(
-      (term) => held.has(term) && (!term.endsWith('ing') || phrase.includes('ing')),
+      (term) => held.has(term) && (!term.endsWith('ing') || fold(phrase).includes(term)),
     );
     if ((wordsHeld === 0 && !isWholeSeed) || (words.length === 1 && added.length === 0)) return null;
 

@@ -1,12 +1,13 @@
 import { MAX_SEED_LENGTH } from '@/domain/input/inputs';
 import { createNameCheck } from '@/domain/language/channelNames';
-import { isPresent } from '@/utils/collections';
+import { wordsOf } from '@/domain/language/words';
+import { countWhere, isPresent } from '@/utils/collections';
 import { characterCount } from '@/utils/text';
 
 import { gatherCandidates, type Candidate } from './candidates';
 import { addedWords, createGrader } from './grading';
 import type { GradedIdea, Mining } from './types';
-import { channelsOf, supportOf, usageOf } from './usage';
+import { channelsOf, supportOf, type IndexedVideo } from './usage';
 
 /** `writers` counts the channels that have its words side by side. */
 type Graded = Candidate & Omit<GradedIdea, 'idea'> & { writers: number };
@@ -28,6 +29,15 @@ function isFragment({ phrase, writers, isTag }: Graded, all: readonly Graded[]):
   return all.some(
     (other) => other.writers >= writers && other.phrase !== phrase && other.phrase.includes(phrase),
   );
+}
+
+/** How many videos have the rarest word that it adds. Among equals, the phrase with commoner words is better. */
+function rarestUseOf(candidate: Candidate, videos: readonly IndexedVideo[]): number {
+  const added = addedWords(candidate).flatMap(({ text }) => wordsOf(text));
+  const users = added.map((word) =>
+    countWhere(videos, ({ titles, tags }) => titles.words.includes(word) || tags.words.includes(word)),
+  );
+  return Math.min(videos.length, ...users);
 }
 
 /** Phrases about the seed from videos' titles and tags, the strongest first. */
@@ -52,9 +62,7 @@ export async function mineIdeas(seed: string, { videos, year, pacedMap }: Mining
   const checked = await pacedMap(strongest, (found) => {
     if (characterCount(found.phrase) > MAX_SEED_LENGTH) return null;
     if (isFragment(found, strongest) || namesChannel(found.phrase, found.writers)) return null;
-    // Among equals, a phrase is better when other channels use its words too.
-    const users = addedWords(found).map(({ text }) => channelsOf(usageOf(text, videos)).length);
-    return { ...found, rarestUse: Math.min(videos.length, ...users) };
+    return { ...found, rarestUse: rarestUseOf(found, videos) };
   });
   return checked
     .filter(isPresent)
