@@ -47,6 +47,7 @@ function videoItem(
       thumbnails: thumbnailUrl ? { medium: { url: thumbnailUrl } } : {},
     },
     contentDetails: kind ? { duration: { long: 'PT12M5S', short: 'PT45S', unaired: 'P0D' }[kind] } : {},
+    player: kind ? { embedWidth: kind === 'short' ? '405' : '1280', embedHeight: '720' } : {},
     statistics: { viewCount: text(views), likeCount: text(likes), commentCount: text(comments) },
   };
 }
