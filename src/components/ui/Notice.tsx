@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS } from '@/theme/measures';
@@ -6,7 +6,7 @@ import { themedStyles } from '@/theme/useTheme';
 
 import { type Action, TextButton } from './Button';
 import { Icon } from './Icon';
-import { Column, Row } from './layout';
+import { Column } from './layout';
 import { Text } from './Text';
 
 interface Props {
@@ -19,6 +19,12 @@ interface Props {
 /** A line that stays beside a result, with what can be done about it. */
 export function Notice({ message, detail, problem, actions = [] }: Props): ReactElement {
   const styles = useStyles();
+  // An alert is read out as one text, in which its parts would run together.
+  const space = (
+    <Text accessible={false} importantForAccessibility="no" style={styles.space}>
+      {' '}
+    </Text>
+  );
   return (
     <View
       role={problem ? 'alert' : undefined}
@@ -33,12 +39,16 @@ export function Notice({ message, detail, problem, actions = [] }: Props): React
         <Text voice="note" color="ink">
           {message}
         </Text>
+        {!!detail && space}
         {!!detail && <Text voice="note">{detail}</Text>}
-        <Row wrap gap={0} style={styles.actions}>
+        <View style={styles.actions}>
           {actions.map((action) => (
-            <TextButton key={action.label} {...action} />
+            <Fragment key={action.label}>
+              {space}
+              <TextButton {...action} />
+            </Fragment>
           ))}
-        </Row>
+        </View>
       </Column>
     </View>
   );
@@ -53,5 +63,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.well,
   },
   withActions: { paddingBottom: 0 },
-  actions: { columnGap: 20 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20 },
+  space: { position: 'absolute' },
 }));

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
@@ -12,7 +12,9 @@ interface Props<Typed extends FieldValues, Values> {
   /** "data key" or "model". */
   what: string;
   form: UseFormReturn<Typed, unknown, Values>;
-  test(values: Values): Promise<void>;
+  test(values: Values, signal: AbortSignal): Promise<void>;
+  /** Why a test may take long. */
+  whileTesting?: string;
   save(values: Values): Promise<void>;
   /** Absent while there is nothing to remove. */
   remove?(): Promise<void>;
@@ -20,26 +22,49 @@ interface Props<Typed extends FieldValues, Values> {
 
 type Step = 'test' | 'save' | 'remove';
 
+function wordsFor(error: Error, what: string): string {
+  if (error instanceof Failure && error.kind === 'offline')
+    return `The ${what} could not be tested, as YouTube did not answer. Check your connection, or save it untested`;
+  const isOurs = error instanceof Failure || error instanceof ModelFailure;
+  return isOurs ? error.message : `The ${what} could not be saved on this device`;
+}
+
 /** Test, Save and Remove for a service's form, and what came of the last one. A test that passes saves too. */
 export function ConnectionButtons<Typed extends FieldValues, Values>({
   what,
   form,
   test,
+  whileTesting,
   save,
   remove,
 }: Props<Typed, Values>): ReactElement {
-  const { mutate, variables, isPending, data, error } = useMutation({
-    async mutationFn(step: Step) {
+  const { mutate, reset, variables, isPending, data, error } = useMutation({
+    async mutationFn({ step, canceller: { signal } }: { step: Step; canceller: AbortController }) {
       let outcome = '';
       if (step === 'remove') return remove?.().then(() => `The ${what} is removed.`);
       await form.handleSubmit(async (values) => {
-        if (step === 'test') await test(values);
+        if (step === 'test') await test(values, signal);
+        if (signal.aborted) return;
         await save(values);
         outcome = step === 'test' ? `The ${what} works, and is saved.` : `The ${what} is saved.`;
       })();
       return outcome;
     },
   });
+  const underWay = isPending ? variables.step : null;
+
+  function cancel(): void {
+    variables?.canceller.abort();
+    reset();
+  }
+
+  // A test, under way or over, says nothing about text that was typed since.
+  const onEdit = useEffectEvent(cancel);
+  useEffect(
+    () =>
+      form.subscribe({ formState: { values: true }, callback: ({ type }) => type === 'change' && onEdit() }),
+    [form],
+  );
 
   const button = (step: Step, label: string, kind: 'primary' | 'secondary' | 'danger'): ReactElement => (
     <Button
@@ -47,13 +72,12 @@ export function ConnectionButtons<Typed extends FieldValues, Values>({
       kind={kind}
       label={label}
       testID={`${step}-${what.replace(' ', '-')}`}
-      busy={isPending && variables === step}
+      busy={underWay === step}
       // A test saves when it passes, which would undo a Save or Remove made meanwhile.
-      disabled={isPending && variables !== step}
-      onPress={() => mutate(step)}
+      disabled={isPending && underWay !== step}
+      onPress={() => mutate({ step, canceller: new AbortController() })}
     />
   );
-  const isOurs = error instanceof Failure || error instanceof ModelFailure;
 
   return (
     <>
@@ -62,10 +86,15 @@ export function ConnectionButtons<Typed extends FieldValues, Values>({
         {button('test', 'Test', 'secondary')}
         {remove && button('remove', 'Remove', 'danger')}
       </Row>
-      {!!data && <Notice message={data} />}
-      {error && (
-        <Notice problem message={isOurs ? error.message : `The ${what} could not be saved on this device`} />
+      {underWay === 'test' && (
+        <Notice
+          message={`Testing the ${what}…`}
+          detail={whileTesting}
+          actions={[{ label: 'Cancel', onPress: cancel }]}
+        />
       )}
+      {!!data && <Notice message={data} />}
+      {error && <Notice problem message={wordsFor(error, what)} />}
     </>
   );
 }

@@ -72,6 +72,7 @@ export function ModelCard(): ReactElement {
         what="model"
         form={form}
         test={testModel}
+        whileTesting="One on your own computer can take a few minutes to load."
         save={store}
         remove={hasOwnModel ? () => store(null) : undefined}
       />

@@ -5,7 +5,7 @@ import { parsedBy } from '@/domain/input/inputs';
 import { isSafeAddress, parseModelAddress } from '@/domain/input/serverAddress';
 import { pacificDay } from '@/domain/model/searchDay';
 import { keyIdOf } from '@/services/secrets';
-import { createChatModel } from '@/services/textModel/chatModel';
+import { createChatModel, LOADING_WAIT_MS } from '@/services/textModel/chatModel';
 import { withRetries } from '@/services/videoData/retries';
 import { createYouTubeRequests } from '@/services/videoData/youtubeRequests';
 import type { AppThunk } from '@/store/services';
@@ -16,11 +16,20 @@ import { tidy } from '@/utils/text';
 
 const ANY_VIDEO_ID = '00000000000';
 
-/** Keys are pasted with spaces, line ends and quotes around them, and hold none themselves. */
+/** "key=", "API key:", a setting's name or an address up to its `?key=`. A key can itself end in "=". */
+const KEY_LABEL = /^.*?(?:key|token|secret|authorization)["']? ?[:=](?!=|$) ?/i;
+
+/** Keys are pasted with labels, quotes and line ends around them, and hold no spaces themselves. */
+function bareKey(pasted: string): string {
+  const value = tidy(pasted).replace(KEY_LABEL, '');
+  const unquoted = value.match(/^["'`<](.+?)["'`>]/)?.[1] ?? value;
+  return unquoted.replace(/^["'`]|^Bearer |&\w+=.*| #.*|["'`,;]+$| /gi, '');
+}
+
 const keyInput = z
   .string()
   .max(1000, 'That is too long to be a key')
-  .transform((text) => tidy(text).replace(/^["']|["']$|^Bearer | /g, ''))
+  .transform(bareKey)
   .refine((key) => /^[!-~]*$/.test(key), 'A key holds only Latin letters, digits and punctuation');
 
 export const DataKeyForm = z.object({ key: keyInput.refine((key) => key !== '', 'Paste your key first') });
@@ -60,8 +69,8 @@ export function saveDataKey(key: string): AppThunk<Promise<void>> {
   };
 }
 
-export async function testModel({ key, ...model }: ModelConnection): Promise<void> {
-  await createChatModel(model, key).complete('List three colours.');
+export async function testModel({ key, ...model }: ModelConnection, signal: AbortSignal): Promise<void> {
+  await createChatModel(model, key, LOADING_WAIT_MS).complete('List three colours.', signal);
 }
 
 export function isSameServer(address: string | undefined, other: string | undefined): boolean {

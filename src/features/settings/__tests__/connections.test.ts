@@ -3,7 +3,23 @@ import { testApi, testApp } from '@test/testApp';
 
 import { selectSearchesLeft } from '@/store/selectors';
 
-import { saveDataKey, saveModel } from '../connections';
+import { DataKeyForm, saveDataKey, saveModel } from '../connections';
+
+test.each([
+  'key=abc123',
+  'API_KEY="abc123"',
+  'API key: abc123',
+  ' “abc\n123” ',
+  "export OPENAI_API_KEY='abc123' # mine",
+  'const apiKey = `abc123`;',
+  '{ "apiKey": "abc123", "other": 1 }',
+  '"Authorization: Bearer abc123"',
+  'https://example.com/v3/search?part=id&key=abc123&q=yoga',
+])('%j is the key abc123', (key) => expect(DataKeyForm.parse({ key })).toEqual({ key: 'abc123' }));
+
+test.each(['key-abc_123', 'abcKey==', 'abckey=', 'id:abc.123'])('%j is a key as it stands', (key) =>
+  expect(DataKeyForm.parse({ key })).toEqual({ key }),
+);
 
 test.each([
   [[DATA_KEY], 99],
