@@ -41,7 +41,7 @@ export function Field({
     <Column gap={5}>
       {!icon && !hideLabel && <Text voice="control">{label}</Text>}
       <Row gap={8}>
-        <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
+        <View style={[styles.box, focused && styles.focused, error !== undefined && styles.invalid]}>
           {icon && <Icon name={icon} size={18} />}
           <TextInput
             aria-label={label}

@@ -63,6 +63,8 @@ export const HistoryEntry = z.discriminatedUnion('tool', [
     'description',
     z.object({
       author: Author,
+      /** As they were asked for, so that the form can be filled again. */
+      keywords: texts.optional(),
       hook: z.string(),
       body: z.string(),
       timestamps: texts,

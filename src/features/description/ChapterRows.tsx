@@ -1,46 +1,64 @@
-import type { ReactElement } from 'react';
-import { type Control, useFieldArray, useFormState } from 'react-hook-form';
+import { type ReactElement, useEffect } from 'react';
+import { useFieldArray, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
 import { Button, IconButton } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/Field';
-import { FormField } from '@/components/ui/FormField';
+import { ErrorText, Field, type FieldProps } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 
+import { rowsAfterPaste } from './chapterList';
+import type { ChapterRow } from './chapters';
 import { type DescriptionBrief, MAX_CHAPTERS, type TypedDescription } from './form';
 
 export function ChapterRows({
-  control,
+  form: { control, getValues, setValue, trigger },
 }: {
-  control: Control<TypedDescription, unknown, DescriptionBrief>;
+  form: UseFormReturn<TypedDescription, unknown, DescriptionBrief>;
 }): ReactElement {
-  const { fields, append, remove } = useFieldArray({ control, name: 'chapters' });
-  const { errors } = useFormState({ control, name: 'chapters' });
+  const { fields, append, remove, replace } = useFieldArray({ control, name: 'chapters' });
+  const rows = useWatch({ control, name: 'chapters' });
+  const { errors, isSubmitted } = useFormState({ control });
+
+  // A change to one row can make or mend another's fault.
+  useEffect(() => {
+    if (isSubmitted) void trigger('chapters');
+  }, [rows, isSubmitted, trigger]);
+
+  function change(row: number, field: keyof ChapterRow, text: string): void {
+    const pasted = rowsAfterPaste(getValues(`chapters.${row}`), field, text);
+    if (pasted) replace(getValues('chapters').flatMap((each, place) => (place === row ? pasted : each)));
+    else setValue(`chapters.${row}.${field}`, text);
+  }
+
+  const propsOf = (row: number, field: keyof ChapterRow): Omit<FieldProps, 'label'> => ({
+    hideLabel: true,
+    value: rows[row]?.[field] ?? '',
+    onChangeText: (text) => change(row, field, text),
+    // Only an outline: the message is too long for either narrow field, so it goes under the whole row.
+    ...(errors.chapters?.[row]?.[field] && { error: '', 'aria-invalid': true }),
+  });
+
   return (
     <Column gap={6}>
       <Text voice="control">Chapters (optional)</Text>
       {fields.map(({ id }, row) => {
         const fault = errors.chapters?.[row];
         const message = fault?.time?.message ?? fault?.label?.message;
-        // The message is too long for either narrow field, so it goes under the whole row.
-        const shared = { control, hideLabel: true, error: undefined };
         return (
           <Column key={id} gap={4}>
             <Row gap={6}>
               <Column style={{ width: 88 }}>
-                <FormField
-                  {...shared}
+                <Field
+                  {...propsOf(row, 'time')}
                   verbatim
-                  name={`chapters.${row}.time`}
                   label={`Chapter ${row + 1} time`}
                   placeholder="0:00"
                   keyboardType="numbers-and-punctuation"
                 />
               </Column>
               <Column fill>
-                <FormField
-                  {...shared}
-                  name={`chapters.${row}.label`}
+                <Field
+                  {...propsOf(row, 'label')}
                   label={`Chapter ${row + 1} name`}
                   placeholder="Name"
                   autoCapitalize="sentences"
@@ -63,6 +81,7 @@ export function ChapterRows({
         disabled={fields.length >= MAX_CHAPTERS}
         onPress={() => append({ time: fields.length === 0 ? '0:00' : '', label: '' }, { shouldFocus: false })}
       />
+      <Text voice="note">You can paste a whole list into a chapter.</Text>
     </Column>
   );
 }

@@ -1,19 +1,27 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/layout';
 import { AUTHOR_NOTES, ResultFrame } from '@/components/tool/ResultFrame';
 import type { ResultProps } from '@/components/tool/types';
 import { SectionLabel, Text } from '@/components/ui/Text';
+import { entryKey } from '@/domain/model/history';
+import { useMoves } from '@/navigation/hooks';
 import { groupedNumber } from '@/utils/format';
 import { characterCount } from '@/utils/text';
 
 import { DESCRIPTION_LIMIT, descriptionParts } from './writeDescription';
 
-export function DescriptionResult({
-  entry: { output },
-  editButton,
-}: ResultProps<'description'> & { editButton?: ReactNode }): ReactElement {
+interface Props extends ResultProps<'description'> {
+  /** Returns to the form. In History there is none, so Edit opens one. */
+  onEdit?(): void;
+}
+
+export function DescriptionResult({ entry, onEdit }: Props): ReactElement {
+  const moves = useMoves();
+  const openForm = (): void => moves.open('description', { entry: entryKey(entry) });
+  const { output } = entry;
   const parts = descriptionParts(output);
   const whole = parts.map(({ text }) => text).join('\n\n');
   const length = characterCount(whole);
@@ -24,7 +32,9 @@ export function DescriptionResult({
       sample={false}
       copyText={whole}
       refusal={isOver ? `Over ${limit} characters — shorten the chapters or links` : undefined}
-      extraButton={editButton}
+      extraButton={
+        <Button grow kind="secondary" icon="create-outline" label="Edit" onPress={onEdit ?? openForm} />
+      }
     >
       <Row>
         <Text voice="note" style={{ flex: 1 }}>

@@ -13,34 +13,52 @@ import { Screen } from '@/components/screen/Screen';
 import type { ToolScreenProps } from '@/components/tool/types';
 import { useLeaveGuard } from '@/components/screen/useLeaveGuard';
 import { useToolRun } from '@/components/tool/useToolRun';
+import type { EntryOf } from '@/domain/model/history';
 import { useToolParams } from '@/navigation/hooks';
+import { useSavedEntry } from '@/store/useSavedEntry';
 
 import { ChapterRows } from './ChapterRows';
 import { DescriptionResult } from './DescriptionResult';
-import { DescriptionForm } from './form';
+import { type DescriptionBrief, DescriptionForm, formOf } from './form';
 import { generateDescription } from './generateDescription';
 
+const isSame = (one: object, other: object): boolean => JSON.stringify(one) === JSON.stringify(other);
+
 export function DescriptionScreen({ tool }: ToolScreenProps): ReactElement {
-  const run = useToolRun(generateDescription);
-  const [submitted, setSubmitted] = useState<string | null>(null);
-  const edit = (): void => setSubmitted(null);
-  const { control, handleSubmit, setValue, getValues, formState } = useForm({
-    resolver: standardSchemaResolver(DescriptionForm),
-    defaultValues: { topic: useToolParams().q ?? '', keywords: '', chapters: [], socials: '' },
-  });
+  const { q = '', entry: key } = useToolParams();
+  const entry = useSavedEntry(key);
+  const isLoading = !!key && entry === undefined;
+  return (
+    <Screen title={tool.name}>
+      {!isLoading && <Editor key={key} topic={q} saved={entry?.tool === 'description' ? entry : undefined} />}
+    </Screen>
+  );
+}
+
+function Editor({ topic, saved }: { topic: string; saved?: EntryOf<'description'> }): ReactElement {
+  const run = useToolRun<'description', DescriptionBrief>((brief) => generateDescription(brief, saved));
+  // The form as last written from, or as it opened.
+  const [written, setWritten] = useState(() =>
+    saved ? formOf(saved) : { topic, keywords: '', chapters: [], socials: '' },
+  );
+  const [isEditing, setEditing] = useState(false);
+  const form = useForm({ resolver: standardSchemaResolver(DescriptionForm), defaultValues: written });
+  const { control, handleSubmit, setValue, formState } = form;
+  const typed = useWatch({ control });
   // Whatever is typed while the model writes keeps the form on screen.
-  const result = JSON.stringify(useWatch({ control })) === submitted ? run.entry : undefined;
-  const { keywords, chapters, socials } = formState.dirtyFields;
-  const leaveQuestion = useLeaveGuard(!result && !!(keywords || chapters?.length || socials));
+  const result = !isEditing && isSame(typed, written) ? run.entry : undefined;
+  // A topic alone is too little to ask about.
+  const leaveQuestion = useLeaveGuard(!isSame({ ...typed, topic }, { ...written, topic }) || !!run.failure);
 
   const generate = handleSubmit((brief) => {
     Keyboard.dismiss();
-    setSubmitted(JSON.stringify(getValues()));
+    setWritten(structuredClone(form.getValues()));
+    setEditing(false);
     run.start(brief);
   });
 
   return (
-    <Screen title={tool.name}>
+    <>
       <Pinned>
         <FormField
           testID="tool-input"
@@ -49,14 +67,10 @@ export function DescriptionScreen({ tool }: ToolScreenProps): ReactElement {
           icon="search-outline"
           label="Topic"
           placeholder="Your video’s topic"
-          onFocus={edit}
         />
       </Pinned>
       {result ? (
-        <DescriptionResult
-          entry={result}
-          editButton={<Button grow kind="secondary" icon="create-outline" label="Edit" onPress={edit} />}
-        />
+        <DescriptionResult entry={result} onEdit={() => setEditing(true)} />
       ) : (
         <>
           <Page gap={16}>
@@ -67,7 +81,7 @@ export function DescriptionScreen({ tool }: ToolScreenProps): ReactElement {
               label="Keywords (optional)"
               hint="Separate them with commas."
             />
-            <ChapterRows control={control} />
+            <ChapterRows form={form} />
             <FormField
               multiline
               verbatim
@@ -78,7 +92,7 @@ export function DescriptionScreen({ tool }: ToolScreenProps): ReactElement {
             />
             <SampleSuggestions
               of="topics"
-              onPick={(topic) => setValue('topic', topic, { shouldValidate: true })}
+              onPick={(picked) => setValue('topic', picked, { shouldValidate: true })}
             />
           </Page>
           <Pinned gap={6} style={{ paddingTop: 10 }}>
@@ -93,6 +107,6 @@ export function DescriptionScreen({ tool }: ToolScreenProps): ReactElement {
         </>
       )}
       {leaveQuestion}
-    </Screen>
+    </>
   );
 }

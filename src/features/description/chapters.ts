@@ -2,25 +2,27 @@ import { tidy } from '@/utils/text';
 
 const FEWEST_CHAPTERS = 3;
 const SHORTEST_SECONDS = 10;
-const LONGEST_VIDEO_SECONDS = 12 * 3600;
 
+/** An editor adds a fraction of a second, or a count of frames. */
+const UNDER_A_SECOND = /(?<=:\d\d?)[.,]\d+$|(?<=^\d+(?:[:;]\d\d){2})[:;]\d{2,3}$|(?<=\d)[.,]\d+(?= ?s)/;
 const CLOCK = /^(?:(\d{1,2})[:;., ])?(\d{1,3})[:;., ]([0-5]\d)$/;
 const SHORT_CLOCK = /^(?:(\d{1,2}):)?(\d{1,3}):(\d)$/;
 const UNITS =
   /^(?:(\d{1,2}) ?(?:h|hrs?|hours?) ?)?(?:(\d{1,3}) ?(?:m|mins?|minutes?|') ?)?(?:(\d{1,5}) ?(?:s|secs?|seconds?|")?)?$/;
 
-/** Seconds from "1:05", "01:05", "1.05", "1:02:03", "1m 5s", "65s" or a bare "65". */
+/** Seconds from "1:05", "01:05", "1.05", "1:02:03", "00:01:05.250", "1m 5s", "65s" or a bare "65". */
 export function parseTimestamp(input: string): number | null {
   const text = tidy(input)
     .toLowerCase()
     .replace(/^[([]|[)\]]$/g, '')
-    .replace(/ ?: ?/g, ':');
+    .replace(/ ?: ?/g, ':')
+    .replace(UNDER_A_SECOND, '');
   const match = text === '' ? null : (text.match(CLOCK) ?? text.match(SHORT_CLOCK) ?? text.match(UNITS));
   // "1h 30" could be minutes or seconds.
   if (!match || /h[a-z]* ?\d+$/.test(text)) return null;
   const [hours = 0, minutes = 0, seconds = 0] = match.slice(1).map((part) => Number(part ?? 0));
   const total = hours * 3600 + minutes * 60 + seconds;
-  return (hours > 0 && minutes > 59) || total > LONGEST_VIDEO_SECONDS ? null : total;
+  return hours > 0 && minutes > 59 ? null : total;
 }
 
 export function formatTimestamp(total: number): string {

@@ -4,7 +4,7 @@ import type { AppThunk } from '@/store/services';
 import type { Draft } from '@/store/newEntry';
 
 import type { DescriptionBrief } from './form';
-import { writeDescription } from './writeDescription';
+import { typedSections, writeDescription } from './writeDescription';
 
 /** Takes only the topic and keywords: chapters and social links never go to the model. */
 function promptFor(topic: string, keywords: readonly string[]): string {
@@ -16,17 +16,20 @@ function promptFor(topic: string, keywords: readonly string[]): string {
   );
 }
 
+/** An edit of a `saved` description that leaves its topic and keywords alone keeps its wording. */
 export function generateDescription(
   brief: DescriptionBrief,
+  saved?: EntryOf<'description'>,
 ): AppThunk<Promise<Draft<EntryOf<'description'>>>> {
   return async (_dispatch, getState, { textModel }) => {
+    const { topic, keywords } = brief;
+    const details = { tool: 'description', input: topic, title: topic, sample: false } as const;
+    if (saved?.input === topic && (saved.output.keywords ?? []).join() === keywords.join())
+      return { ...details, output: { ...saved.output, ...typedSections(brief) } };
+
     const model = textModel();
-    const { sections, fromModel } = writeDescription(
-      brief,
-      getState().settings.locale.language,
-      await askOrNothing(model, promptFor(brief.topic, brief.keywords)),
-    );
-    const output = { author: authorOf(model, fromModel, 2), ...sections };
-    return { tool: 'description', input: brief.topic, title: brief.topic, sample: false, output };
+    const answer = await askOrNothing(model, promptFor(topic, keywords));
+    const { sections, fromModel } = writeDescription(brief, getState().settings.locale.language, answer);
+    return { ...details, output: { author: authorOf(model, fromModel, 2), keywords, ...sections } };
   };
 }

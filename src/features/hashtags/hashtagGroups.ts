@@ -1,3 +1,4 @@
+import { splitList } from '@/domain/input/typedList';
 import { toHashtags, topicHashtags, topicNames } from '@/domain/metadata/hashtag';
 import { isLatinScript, variationsOf } from '@/domain/language/variations';
 import { indexText, shareFound, wordsOf } from '@/domain/language/words';
@@ -83,7 +84,7 @@ export function hashtagGroups(
   const groups = GROUPS.map((group, index) => {
     const own = take(named.slice(0, 1), 1);
     // A model sometimes puts a whole list in one item.
-    const items = (answers[index] ?? []).flatMap((item) => item.split(/,(?!\d{3})|[;\n、،]/));
+    const items = (answers[index] ?? []).flatMap(splitList);
     const written = take(unreserved(items), MOST - own.length);
     const chosen = [...own, ...written];
     const templates = unreserved([...openings[group.name], ...ownTemplates(group, topic, language)]);

@@ -55,8 +55,11 @@ function TitlesScreen({ tool }: ToolScreenProps): ReactElement {
 
   function chooseTone(next: Tone): void {
     setTone(next);
+    if (!run.entry && !run.pending) return;
     const topic = topicInput.safeParse(field.value).data;
-    if (topic && (run.entry || run.pending)) run.start({ topic, tone: next });
+    if (topic) run.start({ topic, tone: next });
+    // The field says what is wrong, and its refusal takes the old tone's titles away.
+    else field.submit();
   }
 
   return (

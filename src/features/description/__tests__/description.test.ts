@@ -1,6 +1,7 @@
 import { testApi, testApp } from '@test/testApp';
 import fc from 'fast-check';
 
+import { parseChapterList, rowsAfterPaste } from '../chapterList';
 import { formatTimestamp, parseTimestamp, readChapters } from '../chapters';
 import { DescriptionForm } from '../form';
 import { generateDescription } from '../generateDescription';
@@ -28,12 +29,24 @@ describe('timestamps', () => {
     '65s',
   ])('%j is 65 seconds', (typed) => expect(parseTimestamp(typed)).toBe(65));
 
-  test.each(['', 'soon', '1:75', '1.5', '-0:10', '1:61:00', '1h 30', '99:00:00'])(
+  test.each(['', 'soon', '1:75', '1.5', '-0:10', '1:61:00', '1h 30', '1:30:5:5:5'])(
     '%j is refused',
     (typed) => {
       expect(parseTimestamp(typed)).toBeNull();
     },
   );
+
+  test.each([
+    ['00:07:04.576', '7:04'],
+    ['00:00:00.000', '0:00'],
+    ['1:30.50', '1:30'],
+    ['2:15,20', '2:15'],
+    ['00:07:04:12', '7:04'],
+    ['00;07;04;12', '7:04'],
+    ['13:05:00', '13:05:00'],
+    ['1.02.03', '1:02:03'],
+    ['65.5s', '1:05'],
+  ])('%j is %s', (typed, time) => expect(formatTimestamp(parseTimestamp(typed) ?? NaN)).toBe(time));
 
   test('what is written reads back the same', () => {
     fc.assert(
@@ -51,6 +64,47 @@ describe('timestamps', () => {
       }),
     );
   });
+});
+
+describe('a pasted chapter list', () => {
+  const ROWS = [
+    { time: '0:00', label: 'Intro' },
+    { time: '1:05', label: 'Mixing' },
+    { time: '12:40', label: 'Baking' },
+  ];
+  const LIST = '0:00 Intro 1:05 Mixing 12:40 Baking';
+
+  test.each([
+    '0:00 Intro\r\n1:05 - Mixing\r\n\r\n(12:40) Baking',
+    'Chapters:\n00:00:00.000 Intro\n00:01:05.250\tMixing\n[12:40]: Baking',
+    'Intro - 0:00\nMixing - 1:05\nBaking - 12:40',
+    '1. 0:00-1:05 Intro\n2. 1:05 - 12:40 Mixing\n3. 12:40 Baking',
+    '• 0:00 | Intro\n• 1:05 | Mixing\n• 12:40 | Baking',
+  ])('%j is read with its line breaks or without', (pasted) => {
+    expect(parseChapterList(pasted)).toEqual(ROWS);
+    expect(parseChapterList(pasted.replace(/\s+/g, ' '))).toEqual(ROWS);
+  });
+
+  test.each([
+    ['time', LIST],
+    ['time', `0:00${LIST}`],
+    ['time', `${LIST}0:00`],
+    ['label', LIST],
+  ])('takes the place of a new first row whose %s becomes %j', (field, text) =>
+    expect(rowsAfterPaste({ time: '0:00', label: '' }, field, text)).toEqual(ROWS),
+  );
+
+  test('follows a chapter that has a name', () =>
+    expect(rowsAfterPaste(ROWS[0], 'label', 'Intro1:05 Mixing 12:40 Baking')).toEqual(ROWS));
+
+  test.each([
+    ['time', '', '00:07:04.576'],
+    ['time', '1:05 ', '1:05 m'],
+    ['label', '', 'Genesis 1:10 to 2:15'],
+    ['label', '', '5:00 alarm'],
+  ])('is not seen where a %s of %j becomes %j', (field, held, text) =>
+    expect(rowsAfterPaste({ time: '', label: '', [field]: held }, field, text)).toBeNull(),
+  );
 });
 
 test.each([
@@ -108,6 +162,7 @@ test('chapters and social links reach the description, without angle brackets, b
   const { output } = await (await testApp({ api, withModel: true })).dispatch(generateDescription(typed));
   expect(output).toEqual({
     author: 'model',
+    keywords: ['abs', 'core'],
     hook: 'A hook.',
     body: 'A ‹b› body.',
     timestamps: ['0:00 Part', '1:00 Part', '1:00:00 Part'],
