@@ -8,13 +8,14 @@ const WORD = /(?:[@#]|(?<!\S)\.)?[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}_]|(?:\.'?|')(?=
 const SMALL_WORD = /^(?:a|an|the|and|or|but|of|in|on|at|to|for|from|with|by|as|vs)$/i;
 /** "RTX", "EC2", "ASP.NET" and "VII" are not Caps Lock. */
 const CODE_NAME = /^[B-DF-HJ-NP-TV-XZ]+$|^[IVX]+$|[\d.]/;
+const DOTTED_INITIALS = /^[a-z](?:\.[a-z])+$/;
 
 /** Common names that one leading capital would misspell. */
 const NAMES = new Map(
   listOf(`iPhone, iPhones, iPad, iPads, iMac, iPod, iOS, macOS, MacBook, AirPods, YouTube, TikTok, ChatGPT, GitHub,
     JavaScript, TypeScript, PlayStation, .NET, AI, API, ASMR, AWS, BBQ, BMW, CPU, CSS, DIY, DJ, FIFA, FPS, GPU, GTA, HIIT,
     HTML, NASA, NBA, NFL, PC, PDF, PHP, POV, PS4, PS5, RPG, RTX, SEO, SMP, SQL, TV, UFC, UK, USA, USB, VR, WWE, 2D, 3D, 4K,
-    II, III, IV, VII, VIII`).map((name) => [name.toLowerCase(), name]),
+    ASP.NET, II, III, IV, VI, VII, VIII`).map((name) => [name.toLowerCase(), name]),
 );
 
 /** A few short words in capitals, such as "AWS IAM" or "LEGO 2", are more likely names than Caps Lock. */
@@ -29,20 +30,24 @@ function isShouted(text: string): boolean {
   );
 }
 
+/** Outside English, what looks like initials can be a word: Italian "ai", Spanish "usa". */
+function asName(typed: string, language: string): string | undefined {
+  const name = DOTTED_INITIALS.test(typed) ? typed.toUpperCase() : NAMES.get(typed.toLowerCase());
+  return language === 'en' || name === typed || !/^[A-Z]*[AEIOU][A-Z]*$/.test(name ?? '') ? name : undefined;
+}
+
 /** Undoes Caps Lock. Any other capitals are the creator's, and stay. */
-export function inTitleCase(text: string, language?: string): string {
+export function inTitleCase(text: string, language = 'en'): string {
   const isAllCapitals = isShouted(text);
   return text.replace(WORD, (typed: string, start: number) => {
     const [before, after] = [text.slice(0, start), text.slice(start + typed.length)];
-    const isInitial = before.endsWith('&') || after.startsWith('&');
-    if (isInitial && typed.length <= 2) return typed.toUpperCase();
-    const isInside = /[\p{L}\p{N},+#%'][ -]$/u.test(before) && /^\.?[ -][^|(–—-]/.test(after);
-    if (isInside && SMALL_WORD.test(typed) && (isAllCapitals || typed !== typed.toUpperCase()))
+    const touchesAmpersand = before.endsWith('&') || after.startsWith('&');
+    if (touchesAmpersand && typed.length <= 2) return typed.toUpperCase();
+    const isMidPhrase = /[\p{L}\p{N},+#%'][ -]$/u.test(before) && /^\.?[ -][^|(–—-]/.test(after);
+    if (isMidPhrase && SMALL_WORD.test(typed) && (isAllCapitals || typed !== typed.toUpperCase()))
       return typed.toLowerCase();
     const word = isAllCapitals && !CODE_NAME.test(typed) ? lowerCase(typed, language) : typed;
-    return (
-      NAMES.get(typed.toLowerCase()) ?? (word === word.toLowerCase() ? capitalize(word, language) : word)
-    );
+    return asName(typed, language) ?? (word === word.toLowerCase() ? capitalize(word, language) : word);
   });
 }
 

@@ -7,8 +7,8 @@ import { listOf } from '@/utils/collections';
 const FEWEST = 5;
 const TEMPLATE_COUNT = 7;
 const MOST = 10;
-/** A longer name makes a hashtag that nobody else uses even before a word is added. */
-const LONGEST_NAME_TO_EXTEND = 30;
+/** A longer name is niche enough, and unreadable with a word added. */
+const LONGEST_NAME_TO_EXTEND = 36;
 
 export const GROUPS = [
   {

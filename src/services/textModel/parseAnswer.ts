@@ -4,8 +4,8 @@ import { tidy } from '@/utils/text';
 
 const MAX_ANSWER_LENGTH = 100_000;
 const MOST_ITEMS = 500;
-const THINKING_STARTS = /[<[](?:think|thinking|thought|reasoning)[>\]]/i;
-const THINKING_ENDS = /[<[]\/(?:think|thinking|thought|reasoning)[>\]]/i;
+const THINKING_STARTS = /<(?:think|thinking|thought|reasoning)>|\[THINK\]/i;
+const THINKING_ENDS = /<\/(?:think|thinking|thought|reasoning)>|\[\/THINK\]/i;
 const LIST_OF_STRINGS = /\[\s*(?=")/g;
 const NEXT_STRING = /\s*("(?:[^"\\]|\\.)*")\s*(?:,|(?=\])|$)/gy;
 
@@ -33,7 +33,7 @@ function undecorated(text: string): string {
   const lines = text.split('\n').map(tidy).join('\n');
   return lines
     .replace(/\n{3,}/g, '\n\n')
-    .replace(/(?<!\w)\*\*(?=\S)(.+?)(?<=\S)\*\*/g, '$1')
+    .replace(/(?<!\w)\*\*(?=\S)([^*]+)(?<=\S)\*\*/g, '$1')
     .trim()
     .replace(QUOTED, '$2')
     .trim();

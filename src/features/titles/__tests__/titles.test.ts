@@ -64,7 +64,7 @@ test.each([
   ['plan A for node.js', 'Plan A for Node.js:'],
   ['why do cats purr?', 'Why Do Cats Purr?'],
   ['zelda: the wind waker', 'Zelda: The Wind Waker –'],
-  ['life in the U.S.', 'Life in the U.S.:'],
+  ['life in the u.s.', 'Life in the U.S.:'],
   ['my garden.', 'My Garden:'],
   ['my garden -', 'My Garden:'],
 ])('%j opens a title as %j', (topic, heading) =>
@@ -72,11 +72,12 @@ test.each([
 );
 
 test.each([
-  ['izmir', 'İzmir'],
-  ['KADIN SAĞLIĞI', 'Kadın Sağlığı'],
-  ['iphone ipuçları', 'iPhone İpuçları'],
-])('in Turkish, %j is titled %j', (topic, heading) =>
-  expect(titlesFor(topic, 'Curious', 'tr')[0].split(':')[0]).toBe(heading),
+  ['tr', 'izmir', 'İzmir'],
+  ['tr', 'KADIN SAĞLIĞI', 'Kadın Sağlığı'],
+  ['tr', 'iphone ipuçları', 'iPhone İpuçları'],
+  ['it', 'risotto ai funghi', 'Risotto Ai Funghi'],
+])('in %s, %j is titled %j', (language, topic, heading) =>
+  expect(titlesFor(topic, 'Curious', language)[0].split(':')[0]).toBe(heading),
 );
 
 test('a topic too long for any template leads whole, and is otherwise cut where a phrase ends', () => {
