@@ -26,15 +26,14 @@ export function upload(changes: Partial<Upload> = {}): Upload {
   };
 }
 
-/** By default a place with no room: a new, well-titled video from a large channel. */
+/** By default a place with no room: a new video from a large channel. */
 export function ranked(changes: Partial<RankedVideo> = {}): RankedVideo {
-  const { id, title, channelTitle, publishedAt, thumbnailUrl } = upload();
-  const figures = { views: 100_000, subscribers: 5_000_000, phraseInTitle: true, relevance: 1 };
-  return { id, title, channelTitle, publishedAt, thumbnailUrl, ...figures, ...changes };
+  const { tags, description, likes, comments, ...video } = upload();
+  return { ...video, views: 100_000, subscribers: 5_000_000, ...changes };
 }
 
-export function evidenceOf(top: RankedVideo[], totalResults = 1_000_000): Evidence {
-  return { top, totalResults, measuredAt: NOW };
+export function evidenceOf(top: Evidence['top'], changes: Partial<Evidence> = {}): Evidence {
+  return { top, totalResults: 1_000_000, onTopic: top.length, measuredAt: NOW, ...changes };
 }
 
 /** An item whose checks were a day apart, the last of them `hoursAgo`. */

@@ -3,6 +3,8 @@ import type { Catalogue } from '@/services/videoData/sampleLibrary';
 import { scatter } from '@/utils/numbers';
 import { DAY_MS, toIso } from '@/utils/time';
 
+const SHARED_TAGS = 60;
+
 const word = (salt: string): string =>
   [0, 1, 2]
     .map((part) => 'kalomirunesatovidepu'.substr(Math.floor(scatter(salt + part) * 10) * 2, 2))
@@ -34,9 +36,11 @@ export function createEndlessCatalogue(tagsPerVideo = 20): Catalogue {
       publishedAt: toIso(Date.now() - scatter(`${id} age`) * 1500 * DAY_MS),
       thumbnailUrl: null,
       kind: 'long',
-      tags: Array.from(
-        { length: tagsPerVideo },
-        (_, index) => `${index % 2 ? query : word(`${id}${index}a`)} ${word(`${id}${index}`)}`,
+      tags: Array.from({ length: tagsPerVideo }, (_, index) =>
+        // Half come from a pool that the channels share, so that the results support a full run of phrases.
+        index % 2
+          ? `${query} ${word(`${query} ${Math.floor(scatter(id + index) * SHARED_TAGS)}`)}`
+          : `${word(`${id}${index}a`)} ${word(`${id}${index}`)}`,
       ),
       description: '',
       views,

@@ -9,6 +9,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { TapShieldHost } from '@/components/sheet/TapShield';
 import { ToastProvider } from '@/components/ui/Toast';
 import type { App } from './createApp';
+import { RunsContext } from '@/features/keywords/run/useRuns';
 import { ServicesContext } from '@/store/hooks';
 
 import { NavigationRoot } from './NavigationRoot';
@@ -21,7 +22,9 @@ function Screens({ app }: { app: App }): ReactElement {
   useUpkeep(app);
   return (
     <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setCrashed(true)}>
-      <NavigationRoot startAtHome={hasCrashed} />
+      <RunsContext value={app.runs}>
+        <NavigationRoot startAtHome={hasCrashed} />
+      </RunsContext>
       <Overlay />
     </ErrorBoundary>
   );

@@ -3,6 +3,7 @@ import { configureStore, lruMemoize } from '@reduxjs/toolkit';
 import type { Env } from '@/config/env';
 import { defaultSettings } from '@/domain/model/settings';
 import type { SearchLocale } from '@/domain/model/video';
+import { KeywordRuns } from '@/features/keywords/run/KeywordRuns';
 import type { Ads } from '@/services/ads';
 import type { Notifier, Vault } from '@/services/device/types';
 import { createQueryClient, ResponseCache } from '@/services/responseCache';
@@ -36,6 +37,7 @@ export interface Surroundings {
 export interface App {
   store: AppStore;
   services: Services;
+  runs: KeywordRuns;
 }
 
 /** Builds the store and services and loads saved state. It needs no screen, so the background task uses it too. */
@@ -116,5 +118,5 @@ export async function createApp({
 
   store.dispatch(restored({ settings: defaultSettings(deviceLocale) }));
   await services.reload();
-  return { store, services };
+  return { store, services, runs: new KeywordRuns(store, services) };
 }

@@ -1,6 +1,5 @@
 import { combineSlices, createAction, type Reducer } from '@reduxjs/toolkit';
 
-import { keywordRunsSlice } from './slices/keywordRuns';
 import { quotaSlice } from './slices/quota';
 import { recentSeedsSlice } from './slices/recentSeeds';
 import { searchesSlice } from './slices/searches';
@@ -16,7 +15,6 @@ const slices = combineSlices(
   recentSeedsSlice,
   trackerSlice,
   shortlistSlice,
-  keywordRunsSlice,
   sessionSlice,
 );
 

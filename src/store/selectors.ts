@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { SearchScope } from '@/domain/model/keywordRun';
 import { auditCredits, FREE_SLOTS, localDay } from '@/domain/model/quota';
 import { pacificDay, tallyOn } from '@/domain/model/searchDay';
-import type { MyChannel } from '@/domain/model/settings';
+import type { Creator, MyChannel } from '@/domain/model/settings';
 import { searchesKeptForChecks } from '@/domain/model/tracking';
 import type { DataSource } from '@/domain/model/video';
 import { countWhere } from '@/utils/collections';
@@ -18,6 +18,23 @@ export const selectScope = createSelector(
 export function selectMyChannel(state: RootState, source: DataSource): MyChannel | undefined {
   return state.settings.myChannels[source];
 }
+
+/** For each source, since a sample channel says nothing about live results. */
+export const selectCreators = createSelector(
+  [
+    (state: RootState) => state.settings.videoFormat,
+    (state: RootState) => state.settings.channelSize,
+    (state: RootState) => state.settings.myChannels,
+  ],
+  (videoFormat, typedSize, { live, sample }): Record<DataSource, Creator> => {
+    const creatorOf = (channel?: MyChannel): Creator => ({
+      videoFormat,
+      channelId: channel?.id,
+      channelSize: (channel?.setsSize ? channel.subscribers : null) ?? typedSize,
+    });
+    return { live: creatorOf(live), sample: creatorOf(sample) };
+  },
+);
 
 /** Newest first. */
 export const selectTrackedItems = createSelector([(state: RootState) => state.tracker], (items) =>

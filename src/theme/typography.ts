@@ -17,6 +17,7 @@ export const VOICES = StyleSheet.create({
   smallName: { fontFamily: serif, fontSize: 14.5, lineHeight: 19 },
   body: { fontSize: 15, lineHeight: 21 },
   note: { fontSize: 13, lineHeight: 18 },
+  smallNote: { fontSize: 12.5, lineHeight: 16 },
   control: { fontSize: 14.5, lineHeight: 19, fontWeight: '700' },
   measure: { fontFamily: mono, fontSize: 11, lineHeight: 16, letterSpacing: 0.2, textTransform: 'uppercase' },
   figure: { fontFamily: mono, fontSize: 15, lineHeight: 20 },

@@ -2,6 +2,7 @@ import { differenceInDays } from 'date-fns/differenceInDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 
 import { once } from './once';
+import { HOUR_MS, toIso } from './time';
 
 const UNITS = [
   [1e9, 'B'],
@@ -48,6 +49,12 @@ export function shortAge(since: string, until: string): string {
   const months = differenceInMonths(until, since);
   if (months >= 12) return `${Math.floor(months / 12)}y`;
   return months >= 1 ? `${months}mo` : `${Math.max(0, differenceInDays(until, since))}d`;
+}
+
+export function timeAgo(moment: string, now: number): string {
+  const hours = Math.floor((now - Date.parse(moment)) / HOUR_MS);
+  if (hours < 1) return 'within the hour';
+  return `${hours < 24 ? `${hours}h` : shortAge(moment, toIso(now))} ago`;
 }
 
 type Moment = string | number;

@@ -13,6 +13,7 @@ export const DISCLAIMER = 'An independent tool, not affiliated with YouTube.';
 const PRIVACY_NOTICE = [
   'There is no account, no server of ours and no analytics. History, the shortlist, the Tracker and your keys stay on this device.',
   "Live data comes from YouTube's API Services. They receive what you search for, video and channel IDs, your region and language, and your data key, under Google's privacy policy.",
+  'If you give your channel, its handle or ID is sent to YouTube to read its public size and latest uploads. You are never signed in.',
   'A model that you set up receives topics, keywords and its own key. It never receives chapters or social links.',
   "YouTube's answers are cached for six hours. Results stay in History until you delete them.",
 ];

@@ -24,7 +24,7 @@ interface RowProps extends TouchableProps {
   keepsHeight?: boolean;
 }
 
-export function CardRow({ actions, featured, keepsHeight, testID, ...rest }: RowProps): ReactElement {
+export function CardRow({ actions, featured, keepsHeight, testID, style, ...rest }: RowProps): ReactElement {
   const styles = useStyles();
   const card = useRef<View>(null);
   const [height, setHeight] = useState<number>();
@@ -46,7 +46,7 @@ export function CardRow({ actions, featured, keepsHeight, testID, ...rest }: Row
     >
       <Touchable
         {...rest}
-        style={[styles.padded, styles.row, styles.main, actions && styles.beforeActions]}
+        style={[styles.padded, styles.row, styles.main, actions && styles.beforeActions, style]}
       />
       {actions}
     </View>

@@ -62,7 +62,7 @@ export function Field({
               setFocused(false);
               input.onBlur?.(event);
             }}
-            style={[styles.input, input.multiline && styles.multiline]}
+            style={[styles.input, input.multiline && (icon ? styles.growing : styles.multiline)]}
           />
           {icon && input.value !== '' && (
             <IconButton icon="close" label="Clear text" onPress={() => input.onChangeText('')} />
@@ -109,6 +109,15 @@ const useStyles = themedStyles((colors) => ({
     color: colors.ink,
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  // A border, unlike padding, keeps half lines from showing as the text scrolls.
+  growing: {
+    alignSelf: 'center',
+    lineHeight: 20,
+    paddingVertical: 0,
+    borderTopWidth: 13,
+    borderBottomWidth: 13,
+    borderColor: 'transparent',
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
 }));

@@ -13,7 +13,7 @@ interface Props extends TextProps {
 
 export function Text({ voice = 'body', color, centered, style, ...rest }: Props): ReactElement {
   const inks = useInks();
-  const role = color ?? (voice === 'note' || voice === 'measure' ? 'softInk' : 'ink');
+  const role = color ?? (['note', 'smallNote', 'measure'].includes(voice) ? 'softInk' : 'ink');
 
   return (
     <NativeText

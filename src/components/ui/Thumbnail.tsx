@@ -3,12 +3,21 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { scatter } from '@/utils/numbers';
 
+interface Props {
+  videoId: string;
+  url: string | null;
+  width?: number;
+}
+
 /** Over a colour of the video's own, which is all that shows offline and for sample videos. */
-export function Thumbnail({ videoId, url }: { videoId: string; url: string | null }): ReactElement {
+export function Thumbnail({ videoId, url, width = 72 }: Props): ReactElement {
   return (
     <View
       aria-hidden
-      style={[styles.frame, { backgroundColor: `hsl(${Math.round(scatter(videoId) * 360)}, 26%, 44%)` }]}
+      style={[
+        styles.frame,
+        { width, backgroundColor: `hsl(${Math.round(scatter(videoId) * 360)}, 26%, 44%)` },
+      ]}
     >
       {url && <Image source={{ uri: url }} style={StyleSheet.absoluteFill} />}
     </View>
@@ -16,5 +25,5 @@ export function Thumbnail({ videoId, url }: { videoId: string; url: string | nul
 }
 
 const styles = StyleSheet.create({
-  frame: { width: 72, height: 41, borderRadius: 7, overflow: 'hidden' },
+  frame: { aspectRatio: 16 / 9, borderRadius: 7, overflow: 'hidden' },
 });

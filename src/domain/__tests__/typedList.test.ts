@@ -25,10 +25,16 @@ test.each([
 test.each([
   ['1,000 subscribers', '$1,000,000 house', '1,00,000 views', '2,5 kg hantel'],
   ['10 minute abs', '3d printing', '1.21 update', '5 - minute yoga'],
+  ['1 minute abs', '2 minute abs', '3 minute plank'],
+  ['1 week diet', '2 day fast'],
   ['ps5', '4k tv', 'iphone 17', '2048', '100 days'],
   ['.net 8', '+size fashion', '=sum formula', '@home gym', 'c++'],
 ])('%j and its neighbours stay whole', (...items) => {
   for (const separator of [', ', ',', '\n']) expect(splitList(items.join(separator))).toEqual(items);
+});
+
+test('bare numbers that count up are numbering', () => {
+  expect(splitList('1 yoga\n2 pilates\n3 barre')).toEqual(['yoga', 'pilates', 'barre']);
 });
 
 test('a lone item keeps what looks like numbering', () => {

@@ -24,32 +24,28 @@ export type FailureKind = z.infer<typeof FailureKind>;
 
 interface Wording {
   message: string;
-  /** A few words, for a row. */
-  brief: string;
+  /** For a keyword row, where the failure can be that row's alone. */
+  brief?: string;
   remedy?: 'settings' | 'waitForReset';
 }
 
 const DAILY_LIMIT: Wording = {
   message: 'Daily data limit reached, try tomorrow',
-  brief: 'The daily limit was reached',
   remedy: 'waitForReset',
 };
 const keyProblem = (message: string): Wording => ({
   message,
-  brief: 'The data key was refused',
   remedy: 'settings',
 });
 
 export const FAILURES: Record<FailureKind, Wording> = {
   offline: {
     message: "You're offline — results from history remain available",
-    brief: 'The connection dropped',
   },
   searchLimit: DAILY_LIMIT,
   unitLimit: DAILY_LIMIT,
   keptForTracker: {
     message: "Today's last searches are kept for your Tracker checks",
-    brief: 'Searches kept for your Tracker',
     remedy: 'waitForReset',
   },
   keyMissing: keyProblem('This needs a YouTube data key, and none is set'),
@@ -58,7 +54,6 @@ export const FAILURES: Record<FailureKind, Wording> = {
   apiDisabled: keyProblem("The YouTube Data API is not enabled for your data key's project"),
   insecureAddress: {
     message: 'The data address must use https, unless it is on this device or your home network',
-    brief: 'The data address is not secure',
   },
   busy: { message: 'YouTube is busy or having trouble. Try again in a moment', brief: 'YouTube was busy' },
   refused: { message: 'YouTube refused this request', brief: 'YouTube refused the search' },
@@ -66,14 +61,14 @@ export const FAILURES: Record<FailureKind, Wording> = {
     message: 'The answer was not YouTube data. This network may need you to sign in',
     brief: 'The answer could not be read',
   },
-  videoNotFound: { message: 'Video not found or not public', brief: 'Video not found' },
-  channelNotFound: { message: 'Channel not found. Check the link or @handle', brief: 'Channel not found' },
+  videoNotFound: { message: 'Video not found or not public' },
+  channelNotFound: { message: 'Channel not found. Check the link or @handle' },
   notInSample: {
     message: 'That is not in the sample library. Add a free YouTube data key to use real data',
     brief: 'This is not in the sample library',
     remedy: 'settings',
   },
-  stopped: { message: 'The run was stopped', brief: 'Stopped before its turn' },
+  stopped: { message: 'The run was stopped' },
   unexpected: { message: 'Something went wrong in the app. Try again', brief: 'Something went wrong' },
 };
 

@@ -1,28 +1,26 @@
 import { z } from 'zod';
 
 import { FailureKind } from './failure';
-import { phraseKey } from '../input/phrase';
 import { Count, DataSource, SearchLocale, Timestamp, Video } from './video';
 
-export const RankedVideo = Video.pick({
-  id: true,
-  title: true,
-  channelTitle: true,
-  publishedAt: true,
-  thumbnailUrl: true,
-  views: true,
-}).extend({
+export const RankedVideo = Video.omit({ tags: true, likes: true, comments: true }).extend({
   subscribers: Count,
-  phraseInTitle: z.boolean(),
-  /** The share of the phrase's words in the title and tags. */
-  relevance: z.number().min(0).max(1),
 });
 export type RankedVideo = z.infer<typeof RankedVideo>;
 
-/** What a search showed. Scores are derived from it, so a new channel size re-ranks with no request. */
+/** A channel's best place in a search. */
+export const Placing = z.object({ channelId: z.string(), videoId: z.string(), place: z.int().positive() });
+export type Placing = z.infer<typeof Placing>;
+
+/** What a search showed. Scores are derived from it, so new options re-rank with no request. */
 export const Evidence = z.object({
   totalResults: z.number().nonnegative(),
-  top: z.array(RankedVideo),
+  /** In YouTube's order, with null for a video whose details could not be read. */
+  top: z.array(RankedVideo.nullable()),
+  /** How many of those share a word with the phrase. */
+  onTopic: z.int().nonnegative(),
+  /** Where the creator's channel stood on the whole page. */
+  mine: Placing.optional(),
   measuredAt: Timestamp,
 });
 export type Evidence = z.infer<typeof Evidence>;
@@ -38,32 +36,44 @@ export type Idea = z.infer<typeof Idea>;
 export const KeywordRow = Idea.extend({ evidence: Evidence.nullable(), problem: FailureKind.nullable() });
 export type KeywordRow = z.infer<typeof KeywordRow>;
 
+/** What one attempt to score a phrase gave. */
+export type Outcome = Pick<KeywordRow, 'phrase' | 'evidence' | 'problem'>;
+
 /** Where and how phrases were searched. */
 export const SearchScope = z.object({ source: DataSource, locale: SearchLocale });
 export type SearchScope = z.infer<typeof SearchScope>;
 
+export const ScopedRow = SearchScope.extend({ row: KeywordRow });
+export type ScopedRow = z.infer<typeof ScopedRow>;
+
 export const KeywordRun = SearchScope.extend({
-  seed: z.string(),
-  /** The seed's own row comes first. */
+  /** Who picks what is scored: the app from a seed's ideas, the creator from those, or the creator with no seed. */
+  mode: z.enum(['auto', 'choose', 'list']),
+  /** A seed's own row comes first. */
   rows: z.array(KeywordRow),
-  /** False until the expansions have been chosen. */
+  /** False until the seed's ideas have been found. */
   expanded: z.boolean(),
-  /** Why they could not be. */
-  expansionProblem: FailureKind.optional(),
   modelFailed: z.boolean(),
+  /** Offered, and not paid for. */
   moreIdeas: z.array(Idea),
 });
 export type KeywordRun = z.infer<typeof KeywordRun>;
 
-export const ShortlistItem = SearchScope.extend({ row: KeywordRow, starredAt: Timestamp });
+export const ShortlistItem = ScopedRow.extend({
+  starredAt: Timestamp,
+  /** What it was scored on before, to show what moved. */
+  previous: Evidence.optional(),
+});
 export type ShortlistItem = z.infer<typeof ShortlistItem>;
 
 export const RecentSeed = SearchScope.extend({
+  /** For a list, its phrases. */
   seed: z.string(),
+  isList: z.boolean(),
   entryKey: z.string(),
   ranAt: Timestamp,
-  /** The phrase count and model that it was run with: with others, the same seed is a new run. */
-  recipe: z.string(),
+  /** With another phrase count or model, the same seed is a new run. */
+  optionsKey: z.string(),
 });
 export type RecentSeed = z.infer<typeof RecentSeed>;
 
@@ -79,14 +89,7 @@ export function needsScoring(row: KeywordRow): boolean {
   return row.problem === null ? row.evidence === null : row.problem !== 'notInSample';
 }
 
-export function hasPhrase({ rows }: KeywordRun, phrase: string): boolean {
-  return rows.some((row) => phraseKey(row.phrase) === phraseKey(phrase));
-}
-
-/** What completing a run has left to do. Both its stated cost and its work come from this. */
-export function workLeft(run: KeywordRun, retryModel: boolean): { phrases: string[]; expands: boolean } {
-  const expands = !run.expanded || (retryModel && run.modelFailed);
-  // Variations that the model is about to replace are not worth a search.
-  const wanted = run.rows.filter((row) => needsScoring(row) && !(expands && row.origin === 'variation'));
-  return { phrases: wanted.map((row) => row.phrase), expands };
+/** A failed attempt takes nothing from a row that has a score. */
+export function withOutcome(row: KeywordRow, outcome: Outcome): KeywordRow {
+  return row.evidence && !outcome.evidence ? row : { ...row, ...outcome };
 }

@@ -29,6 +29,11 @@ export const Settings = z.object({
 });
 export type Settings = z.infer<typeof Settings>;
 
+/** Whom a phrase is scored for. */
+export interface Creator extends Pick<Settings, 'videoFormat' | 'channelSize'> {
+  channelId?: string;
+}
+
 export function defaultSettings(locale: SearchLocale): Settings {
   return {
     theme: 'system',

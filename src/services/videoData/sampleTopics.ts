@@ -5,6 +5,7 @@ export interface SampleTopic {
   /** "_" stands for the seed. */
   phrases: string[];
   broadTags: string[];
+  /** Largest first. */
   channels: string[];
 }
 
@@ -20,7 +21,8 @@ export const SAMPLE_TOPICS: SampleTopic[] = [
       pilates _, _ for desk workers, _ motivation, _ stretching`),
     broadTags: listOf('fitness, exercise at home, strength training, follow along, mobility, bodyweight'),
     channels: listOf(
-      'Hallway Athletics, Rug and Reps, Kitchen Timer Fit, Slow Burn Studio, Doorframe Gym, Spare Room Club',
+      `Hallway Athletics, Rug and Reps, Kitchen Timer Fit, Stairwell Strong, Slow Burn Studio, Doorframe Gym,
+      Spare Room Club, Soup Can Curls, Quiet Floor Crew, Ten Tile Trainer`,
     ),
   },
   {
@@ -32,7 +34,8 @@ export const SAMPLE_TOPICS: SampleTopic[] = [
       cinnamon _, _ crust, olive _, _ science, _ with a mixer, chocolate _, _ flour, soft _, _ rolls, _ tips`),
     broadTags: listOf('baking, homemade bread, wild yeast, artisan loaf, fermentation, levain'),
     channels: listOf(
-      'Crumb Almanac, Warm Shelf Bakery, Ninth Loaf, Floury Apron Lab, Oven Light Diary, Banneton Hour',
+      `Crumb Almanac, Warm Shelf Bakery, Ninth Loaf, Slow Rise Society, Floury Apron Lab, Oven Light Diary,
+      Banneton Hour, Tea Towel Baker, Jam Jar Levain, Sunday Heel`,
     ),
   },
   {
@@ -44,11 +47,11 @@ export const SAMPLE_TOPICS: SampleTopic[] = [
       _ poses, architecture _, _ for kids, underwater _, _ challenge, minimalist _, _ of stars, _ printing`),
     broadTags: listOf('mobile camera, photo tips, smartphone photos, camera tricks, golden hour, photo walk'),
     channels: listOf(
-      'Pocket Aperture, Thumb Shutter, Third Line Grid, Lens Smudge, Bus Window Shots, Tiny Sensor School',
+      `Pocket Aperture, Thumb Shutter, Third Line Grid, Camera Roll Club, Lens Smudge, Bus Window Shots,
+      Tiny Sensor School, Low Battery Light, Pinch Zoomer, Puddle Mirror`,
     ),
   },
 ];
 
-export const TITLE_PATTERNS =
-  listOf(`_: Start Here, _ (Step by Step), My Honest Take on _, _ in 7 Simple Steps,
-  What Finally Worked for Me, _ | The Complete Guide, I Tried _ for 30 Days, A Calm Look at _`);
+export const TITLE_PATTERNS = listOf(`_: Start Here, _ (Step by Step), My Honest Take: _, _ | 7 Simple Steps,
+  _: What Finally Worked, _ | The Complete Guide, _ (I Tried It for 30 Days), A Calm Look: _`);

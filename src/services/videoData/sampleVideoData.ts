@@ -82,7 +82,7 @@ export function createSampleVideoData(): SampleVideoData {
       const { channels, search: rank } = library();
       if (what === 'channels') {
         return channels
-          .filter((_, index) => index % 6 === 0)
+          .filter((_, index) => index % 10 === 0)
           .map(({ title, handle }) => ({ label: title, value: handle ?? '' }));
       }
       const ranking = phrase ? rank(phrase).slice(1, 4) : [];

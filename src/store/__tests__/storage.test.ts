@@ -4,7 +4,6 @@ import { testApi, testApp } from '@test/testApp';
 
 import { entryKey } from '@/domain/model/history';
 import { unscoredRow } from '@/domain/model/keywordRun';
-import { startRun } from '@/features/keywords/run/runActions';
 import { runDailyChecks } from '@/features/tracker/checks';
 import { CACHE_CAPACITY } from '@/services/storage/cacheRows';
 import { HOUR_MS } from '@/utils/time';
@@ -181,9 +180,8 @@ test('dying between any two writes loses nothing that was saved, and damages not
     const storage = Object.assign(new AndroidStorage(filled.storage.rows), { diesAfter });
     const app = await testApp({ api, storage });
     app.dispatch(settingsChanged({ phraseCount: 10 }));
-    await (
-      await app.dispatch(startRun('home workout'))
-    ).done;
+    await app.runs.start({ mode: 'auto', phrases: ['home workout'] });
+    await app.runs.settled();
     await app.dispatch(runDailyChecks());
     hasDied = storage.writes >= diesAfter;
 

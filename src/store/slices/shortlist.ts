@@ -1,6 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type KeywordRow, scopedKey, type SearchScope, type ShortlistItem } from '@/domain/model/keywordRun';
+import {
+  type Outcome,
+  scopedKey,
+  type SearchScope,
+  type ShortlistItem,
+  withOutcome,
+} from '@/domain/model/keywordRun';
 
 const initialState: Record<string, ShortlistItem> = {};
 
@@ -14,13 +20,17 @@ export const shortlistSlice = createSlice({
     phraseUnstarred(items, { payload: key }: PayloadAction<string>) {
       delete items[key];
     },
-    shortlistRescored(items, { payload }: PayloadAction<{ scope: SearchScope; rows: KeywordRow[] }>) {
-      for (const row of payload.rows) {
-        const item = items[scopedKey(payload.scope, row.phrase)];
-        if (item && row.evidence) item.row = row;
+    phrasesScored(items, { payload }: PayloadAction<{ scope: SearchScope; outcomes: readonly Outcome[] }>) {
+      for (const outcome of payload.outcomes) {
+        const item = items[scopedKey(payload.scope, outcome.phrase)];
+        const before = item?.row.evidence;
+        // A whole score is not given up for part of a newer one.
+        if (!item || (before && outcome.problem)) continue;
+        if (before && before.measuredAt !== outcome.evidence?.measuredAt) item.previous = before;
+        item.row = withOutcome(item.row, outcome);
       }
     },
   },
 });
 
-export const { phraseStarred, phraseUnstarred, shortlistRescored } = shortlistSlice.actions;
+export const { phraseStarred, phraseUnstarred, phrasesScored } = shortlistSlice.actions;

@@ -3,29 +3,36 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector, useSelectorNow } from '@/store/hooks';
 import { selectSearchesKept, selectSearchesLeft } from '@/store/selectors';
+import { exactCost, highestCost } from '@/utils/format';
 
-import { costInWords, useSeedCost } from '../run/runCost';
+import type { RunRequest } from '../ideas/runRequest';
+import { useStartCost } from '../run/useRuns';
 
-function LiveCost({ seed }: { seed: string }): ReactElement {
-  const cost = useSeedCost(seed);
+function nameOf({ mode, phrases }: RunRequest): string {
+  return mode === 'list' ? `This list of ${phrases.length} phrases` : 'This run';
+}
+
+function LiveCost({ request }: { request: RunRequest }): ReactElement {
+  const cost = useStartCost(request);
   const left = useSelectorNow(selectSearchesLeft);
   const kept = Math.min(left, useSelectorNow(selectSearchesKept));
   const fallsShort = cost > left - kept;
+  const price = request.mode === 'list' ? exactCost(cost) : highestCost(cost);
   return (
     <Text voice="note" testID="run-cost" color={fallsShort ? 'bad' : 'softInk'}>
-      {`This run costs ${costInWords(cost)}. ${left} left today, as counted on this device`}
+      {`${nameOf(request)} ${cost === 0 ? 'is' : 'costs'} ${price}. ${left} left today, as counted on this device`}
       {kept > 0 ? `, with ${kept} kept for your Tracker.` : '.'}
       {fallsShort && (left > kept ? ' It may stop early.' : ' It cannot search until the count resets.')}
     </Text>
   );
 }
 
-/** What running a seed would cost, shown before it is run. */
-export function CostLine({ seed }: { seed: string }): ReactElement {
+/** What the field's text would cost, shown before it is run. */
+export function CostLine({ request }: { request: RunRequest }): ReactElement {
   const isLive = useAppSelector((state) => state.session.source) === 'live';
   return isLive ? (
-    <LiveCost seed={seed} />
+    <LiveCost request={request} />
   ) : (
-    <Text voice="note">On sample data until you add a key in Settings.</Text>
+    <Text voice="note">{`${nameOf(request)} uses sample data until you add a key in Settings.`}</Text>
   );
 }

@@ -1,28 +1,26 @@
 import pLimit from 'p-limit';
 
-import { Failure, type FailureKind, failureKindOf, isPassing } from '@/domain/model/failure';
-import type { KeywordRow } from '@/domain/model/keywordRun';
+import { type FailureKind, failureKindOf, isPassing } from '@/domain/model/failure';
+import type { Outcome } from '@/domain/model/keywordRun';
 import type { SearchLocale, SearchPage, Video } from '@/domain/model/video';
 import { MAX_SEARCHES_IN_FLIGHT } from '@/services/videoData/liveVideoData';
 import { PAGE_SIZE, type VideoData } from '@/services/videoData/types';
 import { isPresent } from '@/utils/collections';
 
-import { evidenceFrom, topHits } from '../scoring/evidence';
-import { TOP_PLACES } from '../scoring/specFigures';
+import { evidenceFrom, placingOf, TOP_PLACES, topHits } from '../scoring/evidence';
 
-const FIRST_BATCH = 2;
-/** Ten phrases' top five fill one request for videos and one for channels. */
+/** Five phrases' top tens fill one request for videos and one for channels. */
 const FULL_BATCH = PAGE_SIZE / TOP_PLACES;
 /** So that one search that hangs does not hold back those that have answered. */
 const LONGEST_LULL_MS = 2000;
-
-export type Outcome = Omit<KeywordRow, 'origin'>;
 
 interface Options {
   data: VideoData;
   locale: SearchLocale;
   searchesToKeep: number;
-  signal: AbortSignal;
+  myChannelId?: string;
+  /** Sends one search at a time until one is answered, since even those that fail are counted. */
+  isWary: boolean;
   onOutcomes(outcomes: Outcome[]): void;
 }
 
@@ -31,118 +29,131 @@ interface Options {
  * it starts no search but still scores those that are paid for or cached.
  */
 export class Scorer {
-  /** Every video fetched on the way, for More ideas. */
-  readonly videosSeen = new Map<string, Video>();
-  private haltedBy: FailureKind | null = null;
-  private failuresInARow = 0;
-  private readonly searches = new Map<string, Promise<SearchPage>>();
+  /** The phrases whose outcomes are still to come. */
+  readonly waiting = new Set<string>();
+  /** What halted it, or else its last failure. */
+  problem: FailureKind | null = null;
+
+  private readonly controller = new AbortController();
+  readonly signal = this.controller.signal;
   private readonly inTurn = pLimit(MAX_SEARCHES_IN_FLIGHT);
+  private readonly searches = new Map<string, Promise<SearchPage | FailureKind>>();
+  private failuresInARow = 0;
   private unanswered = 0;
-  private lookedUp = 0;
-  private waiting: (() => Promise<Outcome>)[] = [];
+  private readonly answered: { phrase: string; page: SearchPage }[] = [];
   private readonly batches: Promise<void>[] = [];
   private lull?: ReturnType<typeof setTimeout>;
-  private readonly stopped: Promise<unknown>;
 
   constructor(private readonly options: Options) {
-    this.stopped = new Promise((resolve) => options.signal.addEventListener('abort', resolve));
+    if (options.isWary) this.inTurn.concurrency = 1;
   }
 
   /** Calls may overlap, and share batches. Once all of them have resolved, every outcome has been reported. */
   async score(phrases: readonly string[]): Promise<void> {
+    phrases.forEach((phrase) => this.waiting.add(phrase));
     this.unanswered += phrases.length;
     await Promise.all(phrases.map((phrase) => this.searchAndQueue(phrase)));
     await Promise.all(this.batches);
   }
 
-  /** All the videos on a phrase's first page. It shares that phrase's search. */
-  async firstPageVideos(phrase: string): Promise<Video[]> {
-    const { hits } = await this.search(phrase);
-    return (await this.fetchVideos(hits)).filter(isPresent);
+  /** All the videos on a phrase's first page, or null if they cannot be had. It shares that phrase's search. */
+  async firstPageVideos(phrase: string): Promise<Video[] | null> {
+    const page = await this.search(phrase);
+    if (typeof page === 'string') return null;
+    try {
+      return (await this.options.data.videos(page.hits.map(({ videoId }) => videoId))).filter(isPresent);
+    } catch (error) {
+      this.note(error);
+      return null;
+    }
   }
 
-  private search(phrase: string): Promise<SearchPage> {
-    const { data, locale, searchesToKeep, signal } = this.options;
+  halt(cause: FailureKind): void {
+    if (this.signal.aborted) return;
+    this.problem = cause;
+    this.controller.abort();
+    // Phrases in the queue are turned away now, not when their turn comes.
+    this.inTurn.concurrency = Infinity;
+  }
+
+  private search(phrase: string): Promise<SearchPage | FailureKind> {
+    const { data, locale } = this.options;
     const search =
       this.searches.get(phrase) ??
-      new Promise<SearchPage>((resolve, reject) => {
-        let isPaidFor = false;
-        // A phrase still in the queue answers Stop at once, not when its turn comes.
-        void this.stopped.then(() => isPaidFor || reject(new Failure('stopped')));
-        const guard = async (spend: () => Promise<SearchPage>): Promise<SearchPage> => {
-          const refusal = signal.aborted ? 'stopped' : this.haltedBy;
-          if (refusal) throw new Failure(refusal);
-          isPaidFor = true;
-          const page = await spend().catch((error: unknown) => Promise.reject(new Failure(this.note(error))));
-          this.failuresInARow = 0;
-          return page;
-        };
-        const spend = (): Promise<SearchPage> => data.search({ phrase, locale }, { searchesToKeep, signal });
-        data
-          .freePage({ phrase, locale })
-          .then((page) => page ?? this.inTurn(guard, spend))
-          .then(resolve, reject);
-      });
+      data.freePage({ phrase, locale }).then(
+        (page) => page ?? this.inTurn(() => this.pay(phrase)),
+        (error) => this.note(error),
+      );
     this.searches.set(phrase, search);
     return search;
   }
 
-  private async searchAndQueue(phrase: string): Promise<void> {
+  private async pay(phrase: string): Promise<SearchPage | FailureKind> {
+    const { data, locale, searchesToKeep } = this.options;
+    if (this.signal.aborted) return this.problem ?? 'stopped';
     try {
-      const page = await this.search(phrase);
-      this.waiting.push(() => this.lookUp(phrase, page));
+      const page = await data.search({ phrase, locale }, { searchesToKeep, signal: this.signal });
+      this.failuresInARow = 0;
+      this.inTurn.concurrency = MAX_SEARCHES_IN_FLIGHT;
+      return page;
     } catch (error) {
-      this.options.onOutcomes([{ phrase, evidence: null, problem: failureKindOf(error) }]);
+      this.failuresInARow++;
+      return this.note(error);
     }
-    clearTimeout(this.lull);
-    this.unanswered--;
-    if (this.isBatchDue()) this.sendBatch();
-    else this.lull = setTimeout(() => this.sendBatch(), LONGEST_LULL_MS);
   }
 
-  private isBatchDue(): boolean {
-    if (this.unanswered === 0) return true;
-    // The seed and the first phrase to answer go ahead alone, so that a row shows early.
-    if (this.lookedUp < FIRST_BATCH) return this.lookedUp + this.waiting.length >= FIRST_BATCH;
+  private async searchAndQueue(phrase: string): Promise<void> {
+    const page = await this.search(phrase);
+    if (typeof page === 'string') this.report([{ phrase, evidence: null, problem: page }]);
+    else this.answered.push({ phrase, page });
+
+    clearTimeout(this.lull);
+    this.unanswered--;
     // Near the end, a look-up would take a connection from the last searches and add a round trip.
-    return this.waiting.length >= FULL_BATCH && this.unanswered >= FULL_BATCH;
+    const isFull = this.answered.length >= FULL_BATCH && this.unanswered >= FULL_BATCH;
+    if (isFull || this.unanswered === 0) this.sendBatch();
+    else this.lull = setTimeout(() => this.sendBatch(), LONGEST_LULL_MS);
   }
 
   /** Look-ups that start in the same moment share their requests. */
   private sendBatch(): void {
-    const batch = this.waiting.splice(0);
-    if (batch.length === 0) return;
-    this.lookedUp += batch.length;
-    this.batches.push(Promise.all(batch.map((lookUp) => lookUp())).then(this.options.onOutcomes));
+    const lookUps = this.answered.splice(0).map(({ phrase, page }) => this.lookUp(phrase, page));
+    if (lookUps.length > 0) this.batches.push(Promise.all(lookUps).then((outcomes) => this.report(outcomes)));
   }
 
   private async lookUp(phrase: string, page: SearchPage): Promise<Outcome> {
+    const { data, myChannelId } = this.options;
     const hits = topHits(page);
     const [videos, sizes] = await Promise.allSettled([
-      this.fetchVideos(hits),
-      this.options.data.subscribers(hits.map(({ channelId }) => channelId)),
+      data.videos(hits.map(({ videoId }) => videoId)),
+      data.subscribers(hits.map(({ channelId }) => channelId)),
     ]);
-    if (videos.status === 'rejected')
-      return { phrase, evidence: null, problem: this.note(videos.reason, false) };
-    // Without channel sizes the row is still scored, cautiously, and stays on the list to be completed.
+    if (videos.status === 'rejected') return { phrase, evidence: null, problem: this.note(videos.reason) };
+    // Without channel sizes the row still gets the spec's figures, and stays on the list to be completed.
     const isComplete = sizes.status === 'fulfilled';
+    const evidence = evidenceFrom(phrase, page, videos.value, isComplete ? sizes.value : []);
     return {
       phrase,
-      evidence: evidenceFrom(phrase, page, videos.value, isComplete ? sizes.value : []),
-      problem: isComplete ? null : this.note(sizes.reason, false),
+      evidence: { ...evidence, mine: placingOf(myChannelId, page) },
+      problem: isComplete ? null : this.note(sizes.reason),
     };
   }
 
-  private async fetchVideos(hits: SearchPage['hits']): Promise<(Video | null)[]> {
-    const videos = await this.options.data.videos(hits.map(({ videoId }) => videoId));
-    for (const video of videos) if (video) this.videosSeen.set(video.id, video);
-    return videos;
+  private report(outcomes: Outcome[]): void {
+    outcomes.forEach(({ phrase }) => this.waiting.delete(phrase));
+    // What halted the whole run says nothing about a phrase.
+    this.options.onOutcomes(
+      outcomes.filter(
+        ({ evidence, problem }) => evidence || !this.signal.aborted || problem !== this.problem,
+      ),
+    );
   }
 
-  private note(error: unknown, isSearch = true): FailureKind {
+  private note(error: unknown): FailureKind {
     const kind = failureKindOf(error);
-    if (isSearch) this.failuresInARow++;
-    if (!isPassing(kind) || this.failuresInARow >= MAX_SEARCHES_IN_FLIGHT) this.haltedBy ??= kind;
+    if (kind === 'notInSample') return kind;
+    if (!isPassing(kind) || this.failuresInARow >= MAX_SEARCHES_IN_FLIGHT) this.halt(kind);
+    else if (!this.signal.aborted) this.problem = kind;
     return kind;
   }
 }

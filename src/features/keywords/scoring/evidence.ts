@@ -1,37 +1,39 @@
-import type { Evidence } from '@/domain/model/keywordRun';
-import type { SearchPage, Video } from '@/domain/model/video';
 import { indexText, shareFound, termsOf } from '@/domain/language/words';
+import type { Evidence, Placing, RankedVideo } from '@/domain/model/keywordRun';
+import type { SearchPage, Video } from '@/domain/model/video';
+import { countWhere, isPresent } from '@/utils/collections';
 
-import { TOP_PLACES } from './specFigures';
+export const TOP_PLACES = 10;
 
 export function topHits(page: SearchPage): SearchPage['hits'] {
   return page.hits.slice(0, TOP_PLACES);
 }
 
+export function placingOf(channelId: string | undefined, { hits }: SearchPage): Placing | undefined {
+  const hit = hits.find((other) => other.channelId === channelId);
+  return hit && { ...hit, place: hits.indexOf(hit) + 1 };
+}
+
+function ranked({ tags, likes, comments, ...video }: Video, subscribers: number | null = null): RankedVideo {
+  return { ...video, subscribers };
+}
+
 /** `videos` and `subscribers` are in the order of the page's top hits. */
 export function evidenceFrom(
   phrase: string,
-  page: SearchPage,
+  { totalResults, fetchedAt }: Pick<SearchPage, 'totalResults' | 'fetchedAt'>,
   videos: readonly (Video | null)[],
   subscribers: readonly (number | null)[],
 ): Evidence {
   const terms = termsOf(phrase);
-  const top = videos.flatMap((video, place) => {
-    if (!video) return [];
-    const { id, title, channelTitle, publishedAt, thumbnailUrl, views, tags } = video;
-    const phraseInTitle = shareFound(terms, indexText(title)) === 1;
-    const relevance = phraseInTitle ? 1 : shareFound(terms, indexText([title, ...tags].join(' ')));
-    return {
-      id,
-      title,
-      channelTitle,
-      publishedAt,
-      thumbnailUrl,
-      views,
-      subscribers: subscribers[place] ?? null,
-      phraseInTitle,
-      relevance,
-    };
-  });
-  return { totalResults: page.totalResults, top, measuredAt: page.fetchedAt };
+  const sharesWord = (text: string): boolean => shareFound(terms, indexText(text)) > 0;
+  return {
+    totalResults,
+    top: videos.map((video, place) => video && ranked(video, subscribers[place])),
+    // A search for a channel's name finds its videos, whose titles need not repeat it.
+    onTopic: countWhere(videos.filter(isPresent), ({ title, channelTitle, tags }) =>
+      [title, channelTitle, ...tags].some(sharesWord),
+    ),
+    measuredAt: fetchedAt,
+  };
 }

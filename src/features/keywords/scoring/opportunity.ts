@@ -1,74 +1,115 @@
 import type { Evidence, RankedVideo } from '@/domain/model/keywordRun';
-import { clamp, mean, sum } from '@/utils/numbers';
+import type { Creator } from '@/domain/model/settings';
+import { countWhere, isPresent, uniqueBy } from '@/utils/collections';
+import { median } from '@/utils/numbers';
 import { DAY_MS } from '@/utils/time';
 
-import { knownViews, TOP_PLACES } from './specFigures';
+const MONTH_MS = (365.25 / 12) * DAY_MS;
 
-/** Median views. Between them, each tenfold rise adds the same. */
-export const NO_DEMAND = 100;
-export const FULL_DEMAND = 3_000_000;
 export const SMALL_CHANNEL = 100_000;
-const REACH_MULTIPLE = 10;
-const TWO_YEARS_MS = 730.5 * DAY_MS;
+export const REACH_MULTIPLE = 10;
+/** A new channel is taken to be this large, as ten times nothing would leave no one within its reach. */
+const SMALLEST_SIZE = 100;
 
-/** How far each weakness opens up a place. All three make it fully open. */
-export const OPENINGS = { withinReach: 0.6, old: 0.2, untitled: 0.2 };
-export type Opening = keyof typeof OPENINGS;
-
-/** The share of its demand that a phrase keeps with no room at all. */
+/** The views a month that give half of full demand. */
+export const HALF_DEMAND = 1000;
+/** Views a month: ten a day. A place that earns less shows no room worth having. */
+export const REAL_VIEWS = 300;
+/** The share of its demand that a phrase keeps where only large channels rank. */
 export const WITHOUT_ROOM = 0.2;
-/** Shares of the phrase's words in the top titles and tags. */
-export const NO_FIT = 0.5;
-export const FULL_FIT = 0.9;
+/** The share of the remaining room that each channel within reach opens. */
+export const OPENED_BY_EACH = 0.25;
 
-/** Below this share of the phrase's words, the results are about something else. */
-export const ON_TOPIC = 0.6;
 export const GOOD_FROM = 50;
 export const FAIR_FROM = 30;
 
-export interface Opportunity {
-  /** 0 to 100, or null when too many view counts are hidden to tell. */
-  score: number | null;
-  medianViews: number;
-  relevance: number;
-  /** The score's three factors, each from 0 to 1. */
-  demand: number;
-  room: number;
-  fit: number;
+const FEWEST_VIDEOS = 3;
+/** Search matches meaning, so only results that almost never share a word are about something else. */
+const OFF_TOPIC_SHARE = 0.1;
+
+/** What a ranking video is to this creator. The first two are out of their contest. */
+export type Standing = 'unaired' | 'otherFormat' | 'mine' | 'inReach' | 'large' | 'sizeHidden';
+
+/** Why a phrase is not scored by demand and room. */
+export type Obstacle = 'tooFewVideos' | 'offTopic' | 'otherFormat' | 'viewsHidden' | 'sizesHidden';
+
+export type Opportunity =
+  | { obstacle: Obstacle; score: 0 | null; monthlyViews: number | null }
+  | {
+      obstacle?: undefined;
+      /** 0 to 100: demand times room, each of which is from 0 to 1. */
+      score: number;
+      demand: number;
+      room: number;
+      /** The median, among videos of the creator's format. */
+      monthlyViews: number;
+      /** The best-placed video of each channel within reach that gets real views. */
+      openings: Place[];
+    };
+
+export interface Place {
+  video: RankedVideo;
+  standing: Standing;
+  monthlyViews: number | null;
 }
 
-export function isWithinReach(subscribers: number | null, channelSize: number | null): boolean {
-  if (subscribers === null) return false;
-  return channelSize === null ? subscribers < SMALL_CHANNEL : subscribers <= channelSize * REACH_MULTIPLE;
+export function largestInReach(channelSize: number | null): number {
+  return channelSize === null ? SMALL_CHANNEL - 1 : Math.max(SMALLEST_SIZE, channelSize) * REACH_MULTIPLE;
 }
 
-export function openingsOf(video: RankedVideo, measuredAt: string, channelSize: number | null): Opening[] {
-  const found: Record<Opening, boolean> = {
-    withinReach: isWithinReach(video.subscribers, channelSize),
-    old: Date.parse(measuredAt) - Date.parse(video.publishedAt) > TWO_YEARS_MS,
-    untitled: !video.phraseInTitle,
+function standingOf({ kind, channelId, subscribers }: RankedVideo, creator: Creator): Standing {
+  if (kind === 'unaired') return 'unaired';
+  if (kind !== null && kind !== creator.videoFormat) return 'otherFormat';
+  if (channelId === creator.channelId) return 'mine';
+  if (subscribers === null) return 'sizeHidden';
+  return subscribers <= largestInReach(creator.channelSize) ? 'inReach' : 'large';
+}
+
+export function placeOf(video: RankedVideo, measuredAt: string, creator: Creator): Place {
+  // A launch week is no guide to a month, so no video counts as younger than one.
+  const months = Math.max(1, (Date.parse(measuredAt) - Date.parse(video.publishedAt)) / MONTH_MS);
+  return {
+    video,
+    standing: standingOf(video, creator),
+    monthlyViews: video.views === null || video.kind === 'unaired' ? null : video.views / months,
   };
-  return (Object.keys(OPENINGS) as Opening[]).filter((opening) => found[opening]);
 }
 
-/** A rule of thumb, not a prediction. Whatever is unknown counts against the phrase. */
-export function opportunityOf({ top, measuredAt }: Evidence, channelSize: number | null): Opportunity {
-  // The third of five places is their median, with a hidden count or an empty place taken as the lowest.
-  const median = knownViews(top)[2];
-  const medianViews = median ?? 0;
-  const demand = clamp(Math.log10(medianViews / NO_DEMAND) / Math.log10(FULL_DEMAND / NO_DEMAND), 0, 1);
+/** The videos that could be read and have aired. */
+export function airedPlaces({ top, measuredAt }: Evidence, creator: Creator): Place[] {
+  return top
+    .filter(isPresent)
+    .map((video) => placeOf(video, measuredAt, creator))
+    .filter(({ standing }) => standing !== 'unaired');
+}
 
-  const openness = top.map((video) =>
-    sum(openingsOf(video, measuredAt, channelSize).map((kind) => OPENINGS[kind])),
+export function medianMonthlyViews(places: readonly Place[]): number | null {
+  return median(places.map(({ monthlyViews }) => monthlyViews).filter(isPresent));
+}
+
+/** A rule of thumb, not a prediction. */
+export function opportunityOf(aired: readonly Place[], onTopic: number): Opportunity {
+  const contest = aired.filter(({ standing }) => standing !== 'otherFormat');
+  const monthlyViews = medianMonthlyViews(contest);
+  const isMostly = (test: (place: Place) => boolean): boolean =>
+    countWhere(contest, test) > contest.length / 2;
+
+  if (aired.length < FEWEST_VIDEOS) return { obstacle: 'tooFewVideos', score: null, monthlyViews };
+  if (onTopic <= aired.length * OFF_TOPIC_SHARE) return { obstacle: 'offTopic', score: 0, monthlyViews };
+  if (contest.length === 0) return { obstacle: 'otherFormat', score: 0, monthlyViews };
+  if (monthlyViews === null || isMostly((place) => place.monthlyViews === null))
+    return { obstacle: 'viewsHidden', score: null, monthlyViews: null };
+  if (isMostly(({ standing }) => standing === 'sizeHidden'))
+    return { obstacle: 'sizesHidden', score: null, monthlyViews };
+
+  // A place that the creator already holds is room too.
+  const openings = uniqueBy(
+    contest.filter(
+      (place) => ['inReach', 'mine'].includes(place.standing) && (place.monthlyViews ?? 0) >= REAL_VIEWS,
+    ),
+    ({ video }) => video.channelId,
   );
-  const room = sum(openness) / TOP_PLACES;
-
-  const relevance = top.length > 0 ? mean(top.map((video) => video.relevance)) : 0;
-  const fit = clamp((relevance - NO_FIT) / (FULL_FIT - NO_FIT), 0, 1);
-
-  const isUnknown = median === undefined && top.length > 2;
-  const score = isUnknown
-    ? null
-    : Math.round(100 * demand * (WITHOUT_ROOM + (1 - WITHOUT_ROOM) * room) * fit);
-  return { score, medianViews, relevance, demand, room, fit };
+  const demand = monthlyViews / (monthlyViews + HALF_DEMAND);
+  const room = 1 - (1 - WITHOUT_ROOM) * (1 - OPENED_BY_EACH) ** openings.length;
+  return { score: Math.round(100 * demand * room), demand, room, monthlyViews, openings };
 }

@@ -2,29 +2,29 @@ import type { RankedVideo } from '@/domain/model/keywordRun';
 import { isPresent } from '@/utils/collections';
 import { mean } from '@/utils/numbers';
 
-export const TOP_PLACES = 5;
+const VOLUME_PLACES = 5;
 /** YouTube's result count stops here, and so competition stops at 72. */
 export const RESULT_CAP = 1_000_000;
 const SKEW_RATIO = 3;
 
 export type Band = 'Low' | 'Med' | 'High';
-type Viewed = Pick<RankedVideo, 'views'>;
+type Viewed = Pick<RankedVideo, 'views'> | null;
 
 export function competitionOf(totalResults: number): number {
   return Math.min(100, Math.round(Math.log10(totalResults + 1) * 12));
 }
 
-/** Highest first. */
+/** Of the top five, highest first. */
 export function knownViews(top: readonly Viewed[]): number[] {
   return top
-    .map(({ views }) => views)
+    .slice(0, VOLUME_PLACES)
+    .map((video) => video?.views)
     .filter(isPresent)
     .sort((a, b) => b - a);
 }
 
-/** Over the videos that show a count. With no videos it is 0; with every count hidden it is unknown. */
+/** Over the videos that show a count. With none, it is unknown. */
 export function meanViews(top: readonly Viewed[]): number | null {
-  if (top.length === 0) return 0;
   const views = knownViews(top);
   return views.length > 0 ? mean(views) : null;
 }

@@ -1,62 +1,83 @@
 import type { Evidence } from '@/domain/model/keywordRun';
-import { countWhere } from '@/utils/collections';
+import type { Creator } from '@/domain/model/settings';
+import { countWhere, isPresent } from '@/utils/collections';
 import { compactCount, counted } from '@/utils/format';
-import { capitalize } from '@/utils/text';
 
-import { FAIR_FROM, ON_TOPIC, type Opening, OPENINGS, openingsOf, type Opportunity } from './opportunity';
+import { medianMonthlyViews, type Opportunity, type Place, REAL_VIEWS } from './opportunity';
 
-const WEAK_FIT = 0.7;
-const WEAK_DEMAND = 0.45;
-const TIGHT_ROOM = 0.3;
+const OTHER_FORMAT = { long: 'Shorts', short: 'Long videos' };
 
-function aboutRoom(
-  { top, measuredAt }: Evidence,
-  room: number,
-  score: number,
-  channelSize: number | null,
-): string {
-  const ofTop = (count: number): string =>
-    count === top.length ? `all of the top ${count}` : `${count} of the top ${top.length}`;
-  const having = (opening: Opening): number =>
-    countWhere(top, (video) => openingsOf(video, measuredAt, channelSize).includes(opening));
-
-  if (room < TIGHT_ROOM) {
-    const unknown = countWhere(top, ({ subscribers }) => subscribers === null);
-    const large = top.length - unknown - having('withinReach');
-    const obstacle =
-      unknown > large
-        ? `channel size is unknown for ${ofTop(unknown)}`
-        : `${channelSize === null ? 'large' : 'much larger'} channels hold ${ofTop(large)}`;
-    // With so little room, only its demand can have lifted it this far.
-    return capitalize(score >= FAIR_FROM ? `high demand, but ${obstacle}` : obstacle);
-  }
-
-  const weight = (opening: Opening): number => having(opening) * OPENINGS[opening];
-  const strongest = (Object.keys(OPENINGS) as Opening[]).reduce((best, next) =>
-    weight(next) > weight(best) ? next : best,
-  );
-  const count = having(strongest);
-  const [one, many] = {
-    withinReach:
-      channelSize === null
-        ? ['is a small channel', 'are small channels']
-        : ['is within your reach', 'are within your reach'],
-    old: ['is over two years old', 'are over two years old'],
-    untitled: ['titles lacks this phrase', 'titles lack this phrase'],
-  }[strongest];
-  return capitalize(`${ofTop(count)} ${count === 1 ? one : many}`);
+export interface Findings {
+  evidence: Evidence;
+  creator: Creator;
+  aired: readonly Place[];
+  opportunity: Opportunity;
 }
 
-/** One sentence with the fact that did most to the score. */
-export function verdictOf(evidence: Evidence, opportunity: Opportunity, channelSize: number | null): string {
-  const { score, medianViews, relevance, demand, room, fit } = opportunity;
-  const places = evidence.top.length;
-  if (places === 0) return 'No videos were found';
-  if (relevance < ON_TOPIC) return 'The results are about something else';
-  if (places < 3) return `Only ${counted(places, 'video')} found: too few to show demand`;
-  if (score === null) return 'The top videos hide their view counts';
-  if (demand < WEAK_DEMAND && demand < fit)
-    return `Little demand: a typical top video has ${compactCount(medianViews, 'view')}`;
-  if (fit < WEAK_FIT) return `The top ${places} only partly match this phrase`;
-  return aboutRoom(evidence, room, score, channelSize);
+const countOtherFormat = (aired: readonly Place[]): number =>
+  countWhere(aired, ({ standing }) => standing === 'otherFormat');
+const isMostlyOtherFormat = (aired: readonly Place[]): boolean => countOtherFormat(aired) > aired.length / 2;
+
+function viewsInWords(monthlyViews: number | null): string {
+  if (monthlyViews === null) return 'hidden views';
+  return monthlyViews < 1 ? 'hardly any views' : `about ${compactCount(monthlyViews, 'view')} a month`;
+}
+
+function aboutFewVideos({ evidence: { top }, aired }: Findings): string {
+  if (top.length === 0) return 'No videos found';
+  if (top.length === aired.length) return `Only ${counted(top.length, 'video')} found: too few to judge`;
+  return top.includes(null) ? 'Too few of its videos could be read' : 'Too few of its videos have aired';
+}
+
+function aboutRoom({ aired, creator }: Findings, openings: readonly Place[]): string {
+  const [one, many] =
+    creator.channelSize === null
+      ? ['small channel', 'small channels']
+      : ['channel in reach', 'channels in reach'];
+  const others = openings.filter(({ standing }) => standing !== 'mine');
+  const views = viewsInWords(medianMonthlyViews(others.length > 0 ? others : openings));
+  if (others.length > 0) {
+    const who = counted(others.length, one, many);
+    const verb = others.length === 1 ? 'ranks' : 'rank';
+    return creator.channelSize === null ? `${who} ${verb} here, with ${views}` : `${who}, with ${views}`;
+  }
+  if (openings.length > 0) return `You already rank here, with ${views}`;
+  if (aired.some(({ standing }) => standing === 'inReach' || standing === 'mine'))
+    return `No ${one} here gets ${REAL_VIEWS} views a month`;
+
+  const large = aired.filter(({ standing }) => standing === 'large');
+  const smallest = Math.min(...large.map(({ video }) => video.subscribers).filter(isPresent));
+  const held = isMostlyOtherFormat(aired) ? 'the rest' : 'the top';
+  return `Large channels hold ${held}, from ${compactCount(smallest, 'sub')} up`;
+}
+
+function decidingFact(findings: Findings): string {
+  const { opportunity } = findings;
+  switch (opportunity.obstacle) {
+    case 'tooFewVideos':
+      return aboutFewVideos(findings);
+    case 'offTopic':
+      return 'The results are about something else';
+    case 'otherFormat':
+      return '';
+    case 'viewsHidden':
+      return 'Most view counts are hidden';
+    case 'sizesHidden':
+      return `Most channel sizes are hidden; ${viewsInWords(opportunity.monthlyViews)}`;
+    default:
+      return opportunity.demand < Math.min(0.5, opportunity.room) || opportunity.monthlyViews < REAL_VIEWS
+        ? `Little demand: top videos get ${viewsInWords(opportunity.monthlyViews)}`
+        : aboutRoom(findings, opportunity.openings);
+  }
+}
+
+/** The fact that did most to the score, with its figure. */
+export function verdictOf(findings: Findings): string {
+  const { evidence, aired, creator, opportunity } = findings;
+  const taken = countOtherFormat(aired);
+  const places = `${taken === evidence.top.length ? 'all' : taken} of the top ${evidence.top.length}`;
+  const isWorthSaying = isMostlyOtherFormat(aired) && opportunity.obstacle !== 'offTopic';
+  return [isWorthSaying && `${OTHER_FORMAT[creator.videoFormat]} hold ${places}`, decidingFact(findings)]
+    .filter(Boolean)
+    .join('. ');
 }

@@ -1,63 +1,51 @@
-import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { FailureMessage } from '@/components/screen/failures';
-import { Page } from '@/components/ui/layout';
 import type { ResultProps } from '@/components/tool/types';
-import type { FailureKind } from '@/domain/model/failure';
+import { Page } from '@/components/ui/layout';
 import { entryKey } from '@/domain/model/history';
-import { useAppSelector } from '@/store/hooks';
+import { scopedKey } from '@/domain/model/keywordRun';
 
-import { MoreIdeasSheet } from '../components/MoreIdeasSheet';
-import { PhraseSheet } from '../components/PhraseSheet';
-import { useCompletion } from '../run/runCost';
-import type { RunEntry } from '../run/runJob';
-import { RunList } from '../components/RunList';
 import { useShortlistLoaded } from '../components/useShortlistLoaded';
+import { RunList } from '../list/RunList';
+import { useRuns, useRunState } from '../run/useRuns';
+import { PhraseSheet } from '../sheet/PhraseSheet';
 
 interface Props extends ResultProps<'keywords'> {
-  /** Offered when the seed itself fails. */
+  /** Offered when the sample library lacks the seed. */
   alternatives?: ReactNode;
-}
-
-function SeedFailure({ entry, kind }: { entry: RunEntry; kind: FailureKind }): ReactElement {
-  const { label, start } = useCompletion(entry, 'Try again');
-  return <FailureMessage kind={kind} retry={{ label, onPress: () => void start() }} />;
 }
 
 export function KeywordResult({ entry, alternatives }: Props): ReactElement {
   useShortlistLoaded();
-  const [openPhrase, setOpenPhrase] = useState<string | null>(null);
-  const [showingIdeas, setShowingIdeas] = useState(false);
-  const showIdeas = useCallback(() => setShowingIdeas(true), []);
-
-  const live = useAppSelector((state) => state.keywordRuns[entryKey(entry)]);
+  const runs = useRuns();
+  const state = useRunState(entryKey(entry));
+  const [openKey, setOpenKey] = useState<string>();
   // Deferred, so that drawing thirty rows never holds up the next request.
-  const run = useDeferredValue(useMemo(() => live ?? { entry, scoring: [], jobs: 0 }, [live, entry]));
-  const { output } = run.entry;
-  const [seedRow] = output.rows;
+  const shown = useDeferredValue(useMemo(() => ({ entry, state }), [entry, state]));
+  const { rows, source, locale } = entry.output;
 
-  if (run.jobs === 0 && !output.expanded && seedRow?.problem && !seedRow.evidence) {
+  if (rows.some(({ origin, problem }) => origin === 'seed' && problem === 'notInSample')) {
     return (
       <Page>
-        <SeedFailure entry={run.entry} kind={seedRow.problem} />
+        <FailureMessage kind="notInSample" />
         {alternatives}
       </Page>
     );
   }
 
-  const openRow = output.rows.find(({ phrase }) => phrase === openPhrase);
+  const row = rows.find(({ phrase }) => scopedKey(entry.output, phrase) === openKey);
   return (
     <>
-      <RunList run={run} onOpen={setOpenPhrase} onMoreIdeas={showIdeas} />
-      {openRow && (
+      <RunList {...shown} onOpen={setOpenKey} />
+      {row && (
         <PhraseSheet
-          isScoring={run.scoring.includes(openRow.phrase)}
-          row={openRow}
-          scope={output}
-          onClose={() => setOpenPhrase(null)}
+          item={{ source, locale, row }}
+          isScoring={state.waiting.includes(row.phrase)}
+          onScore={() => runs.score(entryKey(entry), [{ source, locale, row }])}
+          onClose={() => setOpenKey(undefined)}
         />
       )}
-      {showingIdeas && <MoreIdeasSheet run={run} onClose={() => setShowingIdeas(false)} />}
     </>
   );
 }

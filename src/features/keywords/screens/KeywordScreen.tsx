@@ -1,52 +1,78 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { IconButton } from '@/components/ui/Button';
-import { Page, Pinned } from '@/components/ui/layout';
-import { StateMessage } from '@/components/ui/StateMessage';
-import { SampleSuggestions } from '@/components/tool/SampleSuggestions';
 import { Screen } from '@/components/screen/Screen';
-import type { ToolScreenProps } from '@/components/tool/types';
+import { SampleSuggestions } from '@/components/tool/SampleSuggestions';
 import { ToolInput } from '@/components/tool/ToolInput';
+import type { ToolScreenProps } from '@/components/tool/types';
 import { useToolField } from '@/components/tool/useToolField';
-import { entryKey } from '@/domain/model/history';
-import { seedInput } from '@/domain/input/inputs';
+import { IconButton, TextButton } from '@/components/ui/Button';
+import { Page, Pinned, Row } from '@/components/ui/layout';
+import { StateMessage } from '@/components/ui/StateMessage';
 import { useAppNavigation, useToolParams } from '@/navigation/hooks';
-import { useAppDispatch, useAppSelector, useSelectorNow, useServices } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useSavedEntry } from '@/store/useSavedEntry';
+import { dotted, exactCost } from '@/utils/format';
 
 import { CostLine } from '../components/CostLine';
+import { listFieldProps, useRunInput } from '../components/keywordField';
+import { type RunRequest, textOf } from '../ideas/runRequest';
+import { Shortlist } from '../list/Shortlist';
+import { refreshMyChannel } from '../options/myChannel';
+import { OptionsSheet } from '../options/OptionsSheet';
+import { isAtWork } from '../run/KeywordRuns';
+import { useFromRuns, useRuns, useStartCost } from '../run/useRuns';
 import { KeywordResult } from './KeywordResult';
-import { OptionsSheet } from '../components/OptionsSheet';
-import { recentRunKey } from '../run/recentRun';
-import { startRun } from '../run/runActions';
-import { RecentSeeds, Shortlist } from '../components/StartingPoints';
+import { StartingPoints } from './StartingPoints';
+
+/** What the cost line prices until something is typed. */
+const ANY_SEED: RunRequest = { mode: 'auto', phrases: [''] };
+
+function ChooseButton({
+  request,
+  onPress,
+}: {
+  request: RunRequest;
+  onPress(request: RunRequest): void;
+}): ReactElement {
+  const label = dotted('Choose phrases', exactCost(useStartCost(request)));
+  return (
+    <Row style={{ marginVertical: -8 }}>
+      <TextButton testID="choose-phrases" label={label} onPress={() => onPress(request)} />
+    </Row>
+  );
+}
 
 export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const runs = useRuns();
   const [showingOptions, setShowingOptions] = useState(false);
   const [isTyping, setTyping] = useState(false);
 
   // The run on screen is named in the address, so that a reload finds it again without spending anything.
-  const { entry: key } = useToolParams();
-  const open = useAppSelector((state) => (key ? state.keywordRuns[key]?.entry : undefined));
-  const saved = useSavedEntry(open ? undefined : key);
-  const entry = open ?? (saved?.tool === 'keywords' ? saved : undefined);
+  const { entry: key = '' } = useToolParams();
+  const saved = useSavedEntry(key);
+  const entry = saved?.tool === 'keywords' ? saved : undefined;
+  useEffect(() => void dispatch(refreshMyChannel()), [dispatch, key]);
 
-  const rule = seedInput(useAppSelector((state) => state.settings.locale.language));
-  const field = useToolField(rule, async (seed) => {
+  async function start(request: RunRequest): Promise<void> {
+    Keyboard.dismiss();
     setTyping(false);
-    const started = await dispatch(startRun(seed));
-    navigation.setParams({ q: seed, entry: entryKey(started.entry) });
-  });
-  const services = useServices();
-  const seed = rule.safeParse(field.value).data ?? '';
-  // Not only a new seed starts a new run: so do new options, and the end of the six hours.
-  const wouldStartAnew = useSelectorNow((state, now) => recentRunKey(state, services, seed, now) !== key);
-  const isWorking = useAppSelector((state) => !!key && !!state.keywordRuns[key]?.jobs);
-  const isFirstVisit = useAppSelector((state) => state.recentSeeds.length === 0);
-  const samples = <SampleSuggestions of="topics" onPick={field.submit} />;
+    navigation.setParams({ q: textOf(request), entry: await runs.start(request) });
+  }
 
+  const rule = useRunInput();
+  const field = useToolField(rule, start);
+  const request = rule.safeParse(field.value).data;
+  // Not only a new seed starts a new run: so do new options, and the end of the six hours.
+  const wouldStartAnew = useFromRuns(() => !request || runs.recentKey(request) !== key);
+  const isWorking = useFromRuns(() => isAtWork(runs.state(key)));
+  const isFirstVisit = useAppSelector((state) => state.recentSeeds.length === 0);
+  const isComposing = !entry || wouldStartAnew || isTyping;
+  const priced = isComposing && (field.value === '' ? ANY_SEED : request);
+
+  const samples = <SampleSuggestions of="topics" onPick={field.submit} />;
   return (
     <Screen
       title={tool.name}
@@ -62,13 +88,17 @@ export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
     >
       <Pinned gap={6}>
         <ToolInput
+          {...listFieldProps(isComposing ? field.value : '')}
           field={field}
-          label="Seed keyword"
+          label="Seed keyword, or a list of phrases"
           placeholder="What is your video about?"
           runLabel="Find keywords"
           onFocus={() => setTyping(true)}
         />
-        {(!entry || wouldStartAnew || isTyping) && <CostLine seed={field.value} />}
+        {priced && <CostLine request={priced} />}
+        {priced && request?.mode === 'auto' && (
+          <ChooseButton request={{ ...request, mode: 'choose' }} onPress={start} />
+        )}
       </Pinned>
       {entry && (field.value !== '' || isWorking) ? (
         <KeywordResult key={entry.id} entry={entry} alternatives={samples} />
@@ -78,11 +108,11 @@ export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
             <StateMessage
               icon={tool.icon}
               title="Start with an idea"
-              body="Get phrases that people search for, scored by their demand and by the room that they leave for your channel."
+              body="Get phrases that people search for, scored by their demand and by the room that they leave for your channel. Or paste a list of your own."
             />
           )}
           {samples}
-          <RecentSeeds onPick={field.submit} />
+          <StartingPoints onPick={field.submit} />
           <Shortlist />
         </Page>
       )}

@@ -10,11 +10,13 @@ import { Text } from '@/components/ui/Text';
 import { useMoves } from '@/navigation/hooks';
 
 import { CostLine } from '../components/CostLine';
+import { listFieldProps, useRunInput } from '../components/keywordField';
 
 /** The Keyword tool's card on the Tools home, from which a run can start. */
 export function SeedCard({ tool }: ToolScreenProps): ReactElement {
   const moves = useMoves();
   const [text, setText] = useState('');
+  const request = useRunInput().safeParse(text).data;
   const open = (): void => moves.open('keywords', text ? { q: text } : undefined);
   return (
     <Card featured>
@@ -28,6 +30,7 @@ export function SeedCard({ tool }: ToolScreenProps): ReactElement {
         </Row>
       </Touchable>
       <Field
+        {...listFieldProps(text)}
         testID="home-seed"
         icon="search-outline"
         label="What is your video about?"
@@ -37,7 +40,7 @@ export function SeedCard({ tool }: ToolScreenProps): ReactElement {
         onChangeText={setText}
         onSubmitEditing={() => (text.trim() ? moves.handOff('keywords', text) : open())}
       />
-      {text !== '' && <CostLine seed={text} />}
+      {request && <CostLine request={request} />}
     </Card>
   );
 }

@@ -34,6 +34,12 @@ export function useTouchHold(canChange: boolean): [boolean, ScrollViewProps] {
   ];
 }
 
+export function useValueBeforeHold<T>(value: T, isHeld: boolean): T {
+  const [atChange, setAtChange] = useState({ value, isHeld });
+  if (atChange.isHeld !== isHeld) setAtChange({ value, isHeld });
+  return isHeld ? atChange.value : value;
+}
+
 /**
  * The sorted phrases, except that while `frozen` they keep the order last shown, with newcomers at the end.
  * A change of `request` is the creator asking for a new order, and is obeyed at once.

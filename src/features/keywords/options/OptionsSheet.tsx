@@ -4,7 +4,6 @@ import { Button } from '@/components/ui/Button';
 import { CardButton } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
-import { NumberField } from '@/components/ui/NumberField';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/sheet/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -14,8 +13,12 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { settingsChanged } from '@/store/slices/settings';
 
 import { CodePicker } from './CodePicker';
+import { MyChannelFields, useChannelForm } from './MyChannelFields';
 
-const MAX_SUBSCRIBERS = 1_000_000_000;
+const FORMATS = [
+  { value: 'long', label: 'Long videos' },
+  { value: 'short', label: 'Shorts' },
+] as const;
 
 const LOCALE_PARTS = [
   { part: 'region', label: 'Region', codes: REGIONS },
@@ -24,8 +27,9 @@ const LOCALE_PARTS = [
 
 export function OptionsSheet({ onClose }: { onClose(): void }): ReactElement {
   const dispatch = useAppDispatch();
-  const { locale, channelSize, phraseCount } = useAppSelector((state) => state.settings);
+  const { locale, videoFormat, phraseCount } = useAppSelector((state) => state.settings);
   const [picking, setPicking] = useState<(typeof LOCALE_PARTS)[number] | null>(null);
+  const channelForm = useChannelForm();
 
   if (picking) {
     const pick = (code: string): void => {
@@ -40,18 +44,21 @@ export function OptionsSheet({ onClose }: { onClose(): void }): ReactElement {
   }
 
   return (
-    <Sheet title="Options" footer={<Button label="Done" onPress={onClose} />} onClose={onClose}>
-      <NumberField
-        testID="channel-size"
-        label="My channel’s subscribers"
-        placeholder="Such as 850 or 12K"
-        inputMode="text"
-        hint="Channels up to ten times your size count as within reach. Left empty, those under 100K do. The list re-ranks at once."
-        range={[0, MAX_SUBSCRIBERS]}
-        value={channelSize}
-        onValue={(size) => dispatch(settingsChanged({ channelSize: size }))}
-        onEmpty={() => dispatch(settingsChanged({ channelSize: null }))}
-      />
+    <Sheet
+      title="Options"
+      footer={<Button label="Done" onPress={() => channelForm.save(onClose)} />}
+      onClose={onClose}
+    >
+      <MyChannelFields form={channelForm} />
+      <Column gap={5}>
+        <Text voice="control">I make</Text>
+        <Segmented
+          label="I make"
+          options={FORMATS}
+          value={videoFormat}
+          onChoose={(format) => dispatch(settingsChanged({ videoFormat: format }))}
+        />
+      </Column>
       <Column gap={5}>
         <Text voice="control">Phrases in a run</Text>
         <Segmented
