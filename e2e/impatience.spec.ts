@@ -121,7 +121,7 @@ test('Pacific midnight restores searches, and a clock set back grants no second 
   const before = Date.parse('2027-01-07T07:58:00Z');
   await page.clock.install({ time: before });
   const item = { ...trackedItem([20]), lastCheckedAt: new Date(before).toISOString() };
-  const searches = row({ day: '2027-01-06', used: 100, refused: false });
+  const searches = row({ day: '2027-01-06', used: 100, refused: false, otherKeys: {} });
   await app.open('/tags', { rows: { searches, 'tracker/live/0': row(item) } });
   await app.enter('home workout');
   await expect(app.text('The limit resets at 9:00 AM your time.')).toBeVisible();

@@ -15,6 +15,8 @@ interface Options {
   /** The link that launches the app, after the scheme. */
   path?: string;
   rows?: Record<string, string>;
+  /** Passing an earlier app's restarts it. */
+  storage?: AndroidStorage;
   ads?: Ads;
 }
 
@@ -22,12 +24,13 @@ interface Options {
 export async function renderPhoneApp({
   path,
   rows = {},
+  storage = new AndroidStorage(Object.entries(rows)),
   ads = createHouseAds(),
 }: Options = {}): Promise<App> {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path === undefined ? null : `videoseo://${path}`);
   const app = await createApp({
     env: { ...env, videoApiKey: '', modelUrl: '' },
-    storage: new AndroidStorage(Object.entries(rows)),
+    storage,
     vault,
     notifier,
     ads,

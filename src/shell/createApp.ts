@@ -1,4 +1,5 @@
 import { configureStore, lruMemoize } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 
 import type { Env } from '@/config/env';
 import { defaultSettings } from '@/domain/model/settings';
@@ -76,6 +77,7 @@ export async function createApp({
     notifier,
     ads,
     tickets: new Tickets(),
+    trackerQueue: pLimit(1),
     rows,
     history: new HistoryStore(rows),
     queries,

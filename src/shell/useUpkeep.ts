@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { backgroundWork } from '@/services/device/backgroundWork';
@@ -16,6 +16,8 @@ export async function catchUp({ store, services }: App): Promise<void> {
 /** Catches up each time the app opens, and keeps the background task on for as long as anything is tracked. */
 export function useUpkeep(app: App): void {
   const isTracking = useAppSelector((state) => selectTrackedItems(state).length > 0);
+  const keyId = useAppSelector((state) => state.session.keyId);
+  const checkedWith = useRef(keyId);
 
   useEffect(() => {
     void catchUp(app).then(() => app.services.cacheRows.prune());
@@ -25,6 +27,12 @@ export function useUpkeep(app: App): void {
     );
     return () => subscription.remove();
   }, [app]);
+
+  useEffect(() => {
+    // Checks that failed with the last key, or waited for one, need not wait for the next opening.
+    if (keyId !== checkedWith.current) void app.store.dispatch(runDailyChecks());
+    checkedWith.current = keyId;
+  }, [app, keyId]);
 
   useEffect(() => {
     // Where the system refuses background work, catching up at each opening still makes the checks.

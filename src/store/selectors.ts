@@ -7,6 +7,7 @@ import type { Creator, MyChannel } from '@/domain/model/settings';
 import { searchesKeptForChecks } from '@/domain/model/tracking';
 import type { DataSource } from '@/domain/model/video';
 import { countWhere } from '@/utils/collections';
+import { dotted } from '@/utils/format';
 
 import type { RootState } from './rootReducer';
 
@@ -67,7 +68,15 @@ export function selectSearchesKept(state: RootState, now: number): number {
   return searchesKeptForChecks(selectTrackedItems(state), now);
 }
 
-export function selectSlotsInWords(state: RootState): string {
-  const { used, available } = selectSlots(state);
-  return `${used} of ${available} slots used`;
+/** Counts every item in the Tracker's list, and the slots of a source that is being added to. */
+export function selectSlotsInWords(state: RootState, addingTo?: DataSource): string {
+  const { available } = selectSlots(state);
+  const items = selectTrackedItems(state);
+  const live = countWhere(items, (item) => item.source === 'live');
+  const sample = items.length - live;
+  if (live === 0 && state.session.source === 'sample') return `${sample} of ${available} slots used`;
+  return dotted(
+    `${live} of ${available} slots used`,
+    (sample > 0 || addingTo === 'sample') && `${sample} of ${available} sample slots`,
+  );
 }

@@ -1,5 +1,6 @@
 import type { EnhancedStore, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { QueryClient } from '@tanstack/react-query';
+import type { LimitFunction } from 'p-limit';
 
 import type { Env } from '@/config/env';
 import type { ModelSettings } from '@/domain/model/settings';
@@ -23,6 +24,8 @@ export interface Services {
   notifier: Notifier;
   ads: Ads;
   tickets: Tickets;
+  /** One change to the Tracker at a time, so that each sees what the last recorded and nothing is paid for twice. */
+  trackerQueue: LimitFunction;
   rows: RowStore;
   history: HistoryStore;
   queries: QueryClient;

@@ -1,8 +1,9 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import { once } from './once';
-import { HOUR_MS, toIso } from './time';
+import { MINUTE_MS } from './time';
 
 const UNITS = [
   [1e9, 'B'],
@@ -51,12 +52,6 @@ export function shortAge(since: string, until: string): string {
   return months >= 1 ? `${months}mo` : `${Math.max(0, differenceInDays(until, since))}d`;
 }
 
-export function timeAgo(moment: string, now: number): string {
-  const hours = Math.floor((now - Date.parse(moment)) / HOUR_MS);
-  if (hours < 1) return 'within the hour';
-  return `${hours < 24 ? `${hours}h` : shortAge(moment, toIso(now))} ago`;
-}
-
 type Moment = string | number;
 
 const timeFormat = once(() => new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' }));
@@ -70,6 +65,12 @@ export function clockTime(moment: Moment): string {
 
 export function shortDate(moment: Moment): string {
   return dateFormat().format(new Date(moment));
+}
+
+/** "just now", "5 hours ago". */
+export function timeAgo(moment: Moment, now: number): string {
+  if (now - new Date(moment).getTime() < MINUTE_MS) return 'just now';
+  return formatDistanceStrict(moment, now, { addSuffix: true });
 }
 
 export function dateAndTime(moment: Moment): string {

@@ -14,6 +14,7 @@ export const FailureKind = z.enum([
   'busy',
   'refused',
   'unreadable',
+  'emptyPage',
   'videoNotFound',
   'channelNotFound',
   'notInSample',
@@ -61,6 +62,7 @@ export const FAILURES: Record<FailureKind, Wording> = {
     message: 'The answer was not YouTube data. This network may need you to sign in',
     brief: 'The answer could not be read',
   },
+  emptyPage: { message: 'YouTube sent an empty page of results, so the rank is unknown. Try again later' },
   videoNotFound: { message: 'Video not found or not public' },
   channelNotFound: { message: 'Channel not found. Check the link or @handle' },
   notInSample: {
@@ -74,7 +76,7 @@ export const FAILURES: Record<FailureKind, Wording> = {
 
 /** Whether it can strike one request alone. Any other failure would strike the next too. */
 export function isPassing(kind: FailureKind): boolean {
-  return ['busy', 'refused', 'unreadable', 'unexpected'].includes(kind);
+  return ['busy', 'refused', 'unreadable', 'emptyPage', 'unexpected'].includes(kind);
 }
 
 /** Holds only its kind: a transport error carries the request, and so the key. */

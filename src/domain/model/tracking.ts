@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, isWithin } from '@/utils/time';
 
 import { SearchScope } from './keywordRun';
 import { nextReset } from './searchDay';
-import { Timestamp } from './video';
+import { type DataSource, Timestamp, Video } from './video';
 
 export const RANK_DEPTH = 100;
 export const MAX_SEARCHES_PER_CHECK = 3;
@@ -16,6 +16,11 @@ export type Rank = z.infer<typeof Rank>;
 
 export const RankCheck = z.object({ id: z.string(), checkedAt: Timestamp, rank: Rank });
 export type RankCheck = z.infer<typeof RankCheck>;
+
+export const Rival = Video.pick({ id: true, title: true, channelTitle: true, thumbnailUrl: true }).extend({
+  rank: Rank.unwrap(),
+});
+export type Rival = z.infer<typeof Rival>;
 
 export const TrackedItem = SearchScope.extend({
   id: z.string(),
@@ -32,6 +37,12 @@ export const TrackedItem = SearchScope.extend({
   lastCheckedAt: Timestamp.nullable(),
   lastManualCheckAt: Timestamp.nullable(),
   checks: z.array(RankCheck),
+  /** The keyword's score on the day it was added, if it came from the Keyword tool. */
+  opportunity: z.int().min(0).max(100).optional(),
+  /** The videos just above it at the last check, best first. */
+  rivals: z.array(Rival).optional(),
+  /** When the video was last found to be private or deleted, for as long as it is. */
+  missingAt: Timestamp.optional(),
 });
 export type TrackedItem = z.infer<typeof TrackedItem>;
 
@@ -39,7 +50,10 @@ export function slotKey({ source, slot }: Pick<TrackedItem, 'source' | 'slot'>):
   return `${source}/${slot}`;
 }
 
-export function withCheck(item: TrackedItem, check: RankCheck): TrackedItem {
+export function withCheck(
+  { rivals: _outdated, missingAt: _found, ...item }: TrackedItem,
+  check: RankCheck,
+): TrackedItem {
   const best = Math.min(item.bestRank ?? Infinity, check.rank ?? Infinity);
   return {
     ...item,
@@ -51,7 +65,7 @@ export function withCheck(item: TrackedItem, check: RankCheck): TrackedItem {
 }
 
 export function isDailyCheckDue(item: TrackedItem, now: number): boolean {
-  return !isWithin(DAY_MS, item.lastCheckedAt, now);
+  return !isWithin(DAY_MS, item.missingAt ?? item.lastCheckedAt, now);
 }
 
 /** When "Check now" is next allowed, or null if it is allowed now. */
@@ -61,11 +75,18 @@ export function manualCheckWait({ lastManualCheckAt }: TrackedItem, now: number)
     : null;
 }
 
+export function mostSearchesPerCheck(source: DataSource): number {
+  return source === 'live' ? MAX_SEARCHES_PER_CHECK : 0;
+}
+
 /** The most that the daily checks can still spend before YouTube's day ends. */
 export function searchesKeptForChecks(items: readonly TrackedItem[], now: number): number {
   const dayEnd = nextReset(now) - 1;
   const due = items.filter(
-    (item) => item.source === 'live' && (isDailyCheckDue(item, now) || isDailyCheckDue(item, dayEnd)),
+    (item) =>
+      item.source === 'live' &&
+      !item.missingAt &&
+      (isDailyCheckDue(item, now) || isDailyCheckDue(item, dayEnd)),
   );
   return due.length * MAX_SEARCHES_PER_CHECK;
 }

@@ -1,32 +1,30 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/screen/failures';
+import { RewardOffer } from '@/components/screen/RewardOffer';
+import { Screen } from '@/components/screen/Screen';
+import { SearchesLeft } from '@/components/screen/SearchesLeft';
+import { SampleSuggestions } from '@/components/tool/SampleSuggestions';
+import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Page, Pinned, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { RewardOffer } from '@/components/screen/RewardOffer';
-import { SampleSuggestions } from '@/components/tool/SampleSuggestions';
-import { Screen } from '@/components/screen/Screen';
-import { SearchesLeft } from '@/components/screen/SearchesLeft';
 import { Text } from '@/components/ui/Text';
-import { failureKindOf } from '@/domain/model/failure';
-import { searchInput, videoLinkInput } from '@/domain/input/inputs';
+import { watchUrl } from '@/domain/input/links';
 import { nameOf, REGIONS } from '@/domain/language/locales';
 import { MAX_SLOTS } from '@/domain/model/quota';
-import { MAX_SEARCHES_PER_CHECK } from '@/domain/model/tracking';
-import { useAppNavigation, useSearchScope, useToolParams } from '@/navigation/hooks';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { mostSearchesPerCheck } from '@/domain/model/tracking';
+import { useSearchScope } from '@/navigation/hooks';
+import { useAppSelector } from '@/store/hooks';
 import { selectSlots, selectSlotsInWords } from '@/store/selectors';
+import { dotted, highestCost } from '@/utils/format';
 
-import { type TrackRequest, trackVideo } from './trackVideo';
+import { MyVideos } from './form/MyVideos';
+import { placeOn } from './rankScan';
+import { useFreePage } from './form/useFreePage';
+import { useTrackerForm } from './form/useTrackerForm';
 
 const REFUSALS = {
   duplicate: 'You already track this video for this keyword.',
@@ -51,37 +49,18 @@ function SlotLimit({ available }: { available: number }): ReactElement {
 }
 
 export function TrackerAddScreen(): ReactElement {
-  const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const scope = useSearchScope();
-  const keywordInput = searchInput(scope.locale.language);
-  const handedKeyword = useToolParams().q;
   const { used, available } = useAppSelector(selectSlots);
-  const slots = useAppSelector(selectSlotsInWords);
-  const { control, handleSubmit, setValue } = useForm({
-    resolver: standardSchemaResolver(z.object({ link: videoLinkInput, keyword: keywordInput })),
-    defaultValues: { link: '', keyword: handedKeyword ?? '' },
-  });
-  const [typedKeyword] = useDebounce(useWatch({ control, name: 'keyword' }), 300);
-
-  const saving = useMutation({
-    mutationFn: (request: TrackRequest) => dispatch(trackVideo(request)),
-    onSuccess(item) {
-      if (typeof item === 'string' || !navigation.isFocused()) return;
-      // After a hand-off the item takes the form's place, so that Back returns to the keyword list.
-      if (handedKeyword) navigation.replace('trackerItem', { id: item.id });
-      else navigation.goBack();
-    },
-  });
-  const submit = handleSubmit(({ link, keyword }) => {
-    Keyboard.dismiss();
-    saving.mutate({ videoId: link, keyword, ...scope });
-  });
-  const save = (): void => void submit();
+  const slots = useAppSelector((state) => selectSlotsInWords(state, scope.source));
+  const { control, videoId, keyword, fill, save, isSaving, failure, refusal } = useTrackerForm(scope);
+  const [settledKeyword] = useDebounce(keyword, 300);
+  const freePage = useFreePage(scope, keyword);
+  const dailyCost = mostSearchesPerCheck(scope.source);
+  const cost = placeOn(freePage, videoId) === null ? dailyCost : 0;
 
   return (
     <Screen title="Track a video">
-      {used >= available && !saving.isPending ? (
+      {used >= available && !isSaving ? (
         <Page>
           <SlotLimit available={available} />
         </Page>
@@ -95,6 +74,7 @@ export function TrackerAddScreen(): ReactElement {
             <FormField
               testID="tracker-link"
               verbatim
+              selectTextOnFocus
               inputMode="url"
               control={control}
               name="link"
@@ -108,28 +88,25 @@ export function TrackerAddScreen(): ReactElement {
               name="keyword"
               label="Keyword"
               placeholder="What viewers search for"
-              hint={`Checked daily for ${nameOf(REGIONS, scope.locale.region)}. A check costs up to ${MAX_SEARCHES_PER_CHECK} searches.`}
+              hint={`Checked daily for ${nameOf(REGIONS, scope.locale.region)}: ${highestCost(dailyCost)} each time.`}
               onSubmitEditing={save}
             />
-            <SampleSuggestions
-              of="videos"
-              phrase={keywordInput.safeParse(typedKeyword).data}
-              onPick={(link) => setValue('link', link, { shouldValidate: true })}
+            <MyVideos
+              source={scope.source}
+              page={freePage}
+              pickedId={videoId}
+              onPick={(id) => fill('link', watchUrl(id))}
             />
-            {typedKeyword === '' && (
-              <SampleSuggestions
-                of="topics"
-                onPick={(topic) => setValue('keyword', topic, { shouldValidate: true })}
-              />
-            )}
+            <SampleSuggestions of="videos" phrase={settledKeyword} onPick={(link) => fill('link', link)} />
+            {!settledKeyword && <SampleSuggestions of="topics" onPick={(topic) => fill('keyword', topic)} />}
           </Page>
           <Pinned style={{ paddingTop: 10 }}>
-            {saving.error && <FailureNotice kind={failureKindOf(saving.error)} />}
-            {typeof saving.data === 'string' && <Notice problem message={REFUSALS[saving.data]} />}
+            {failure && <FailureNotice kind={failure} />}
+            {refusal && <Notice problem message={REFUSALS[refusal]} />}
             <Button
               testID="tracker-save"
-              label="Save and check rank"
-              busy={saving.isPending}
+              label={dotted('Save and check rank', highestCost(cost))}
+              busy={isSaving}
               onPress={save}
             />
           </Pinned>

@@ -1,40 +1,54 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
-import { FailureNotice } from '@/components/screen/failures';
 import { Page, Pinned, Row } from '@/components/ui/layout';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { SampleNotice } from '@/components/tool/ResultFrame';
 import { Screen } from '@/components/screen/Screen';
 import { SectionLabel, Text } from '@/components/ui/Text';
 import { useCopyAndShare } from '@/components/tool/useCopyAndShare';
-import { failureKindOf } from '@/domain/model/failure';
-import { manualCheckWait, type TrackedItem } from '@/domain/model/tracking';
+import type { TrackedItem } from '@/domain/model/tracking';
 import { useMoves } from '@/navigation/hooks';
 import type { StackParams } from '@/navigation/routes';
-import { useAppDispatch, useAppSelector, useNow } from '@/store/hooks';
-import { selectTrackedItems } from '@/store/selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { itemDeleted } from '@/store/slices/tracker';
-import { clockTime, counted, dotted } from '@/utils/format';
+import { counted, dotted } from '@/utils/format';
 
-import { AlertSwitch } from './AlertSwitch';
-import { checkNow } from './checks';
-import { ItemSummary, RESULTS_VARY, spokenSummary } from './ItemSummary';
-import { RankChart } from './RankChart';
+import { selectItem } from './checks';
+import { AlertSwitch } from './components/AlertSwitch';
+import { CheckNow } from './components/CheckNow';
+import { HoldUps } from './components/HoldUps';
+import { ItemSummary, RESULTS_VARY, spokenSummary } from './components/ItemSummary';
+import { RankChart } from './components/RankChart';
+import { VideoLine } from './components/VideoLine';
 
 const TITLE = 'Tracked video';
+
+function Rivals({ item: { rivals, missingAt } }: { item: TrackedItem }): ReactElement | null {
+  if (!rivals?.length || missingAt) return null;
+  return (
+    <Card>
+      <SectionLabel>Just above it</SectionLabel>
+      {rivals.map((rival) => (
+        <VideoLine
+          key={rival.id}
+          testID="tracker-rival"
+          video={rival}
+          facts={dotted(`#${rival.rank}`, rival.channelTitle)}
+        />
+      ))}
+    </Card>
+  );
+}
 
 function ItemDetail({ item }: { item: TrackedItem }): ReactElement {
   const dispatch = useAppDispatch();
   const moves = useMoves();
   const { copy, share } = useCopyAndShare(item.source === 'sample');
   const [isDeleting, setDeleting] = useState(false);
-  const checking = useMutation({ mutationFn: () => dispatch(checkNow(item.id)) });
-  const nextCheck = manualCheckWait(item, useNow());
 
   function remove(): void {
     moves.back();
@@ -56,8 +70,10 @@ function ItemDetail({ item }: { item: TrackedItem }): ReactElement {
     >
       <Page>
         {item.source === 'sample' && <SampleNotice />}
+        <HoldUps items={[item]} />
         <Card testID="tracker-item">
-          <ItemSummary item={item} />
+          <ItemSummary whole item={item} />
+          <CheckNow item={item} />
         </Card>
         <Card>
           <SectionLabel>
@@ -66,36 +82,24 @@ function ItemDetail({ item }: { item: TrackedItem }): ReactElement {
           <RankChart checks={item.checks} />
         </Card>
         <AlertSwitch item={item} />
+        <Rivals item={item} />
         {item.source === 'live' && (
           <Text voice="note" centered>
             {RESULTS_VARY}
           </Text>
         )}
       </Page>
-      <Pinned gap={6} style={{ paddingTop: 10 }}>
-        {checking.error && <FailureNotice kind={failureKindOf(checking.error)} />}
-        {nextCheck && (
-          <Text voice="note">{`One manual check an hour. The next is at ${clockTime(nextCheck)}.`}</Text>
-        )}
+      <Pinned style={{ paddingTop: 10 }}>
         <Row wrap gap={8}>
           <Button
             grow
-            testID="tracker-check"
-            icon="refresh"
-            label="Check now"
-            busy={checking.isPending}
-            disabled={nextCheck !== null}
-            onPress={checking.mutate}
-          />
-          <Button
-            iconOnly
             kind="secondary"
             icon="copy-outline"
             label="Copy"
             onPress={() => copy(spokenSummary(item))}
           />
           <Button
-            iconOnly
+            grow
             kind="secondary"
             icon="share-outline"
             label="Share"
@@ -119,8 +123,8 @@ function ItemDetail({ item }: { item: TrackedItem }): ReactElement {
 export function TrackerItemScreen({
   route,
 }: NativeStackScreenProps<StackParams, 'trackerItem'>): ReactElement {
-  const item = useAppSelector(selectTrackedItems).find(({ id }) => id === route.params?.id);
-  if (item) return <ItemDetail item={item} />;
+  const item = useAppSelector((state) => selectItem(state, route.params?.id));
+  if (item) return <ItemDetail key={item.id} item={item} />;
   return (
     <Screen title={TITLE}>
       <StateMessage

@@ -10,8 +10,8 @@ import { useMoves } from '@/navigation/hooks';
 import { useAppSelector } from '@/store/hooks';
 import { selectSlotsInWords, selectTrackedItems } from '@/store/selectors';
 
-import { ItemSummary, RESULTS_VARY, spokenSummary } from './ItemSummary';
-import { OverdueNotice } from './OverdueNotice';
+import { HoldUps } from './components/HoldUps';
+import { ItemSummary, RESULTS_VARY, spokenSummary } from './components/ItemSummary';
 
 export function TrackerListScreen(): ReactElement {
   const moves = useMoves();
@@ -27,7 +27,7 @@ export function TrackerListScreen(): ReactElement {
         <Text voice="measure">{slots}</Text>
       </Pinned>
       <Page>
-        <OverdueNotice />
+        <HoldUps items={items} />
         {items.map((item) => (
           <CardButton
             key={item.id}

@@ -1,60 +1,107 @@
 import { randomUUID } from 'expo-crypto';
-import pLimit from 'p-limit';
 
 import { type FailureKind, failureKindOf, isPassing } from '@/domain/model/failure';
 import { isDailyCheckDue, manualCheckWait, type TrackedItem } from '@/domain/model/tracking';
-import type { AppThunk } from '@/store/services';
+import type { RootState } from '@/store/rootReducer';
 import { selectTrackedItems } from '@/store/selectors';
-import { dailyCheckFailureSet } from '@/store/slices/session';
-import { rankChecked } from '@/store/slices/tracker';
+import type { AppThunk } from '@/store/services';
+import { checkFailed, checkFailuresCleared } from '@/store/slices/session';
+import { rankChecked, videoMissed } from '@/store/slices/tracker';
 import { dotted } from '@/utils/format';
-import { isWithin, MINUTE_MS } from '@/utils/time';
+import { HOUR_MS, isWithin, MINUTE_MS, toIso } from '@/utils/time';
 
 import { alertText } from './rankChange';
-import { scanRank } from './rankScan';
+import { type Occasion, scanRank } from './rankScan';
+import { lookUpRivals } from './rivals';
 
-/** One change to the Tracker at a time, so that each sees what the last one recorded and nothing is paid for twice. */
-export const inTrackerTurn = pLimit(1);
+/** An empty page is paid for, so trying again at every opening of the app could spend the whole day. */
+const REST_AFTER_EMPTY_PAGE_MS = 6 * HOUR_MS;
 
-function check(id: string, manual: boolean): AppThunk<Promise<void>> {
-  return (dispatch, getState, { videoData, notifier }) => {
-    const find = (): TrackedItem | undefined => selectTrackedItems(getState()).find((item) => item.id === id);
-    const checkedBefore = find()?.lastCheckedAt;
-    return inTrackerTurn(async () => {
-      const item = find();
-      if (!item || (manual ? manualCheckWait(item, Date.now()) : !isDailyCheckDue(item, Date.now()))) return;
+export function selectItem(state: RootState, id: string | undefined): TrackedItem | undefined {
+  return selectTrackedItems(state).find((item) => item.id === id);
+}
+
+export function waitsForKey({ session }: RootState, item: TrackedItem): boolean {
+  return item.source === 'live' && session.source !== 'live';
+}
+
+function mayCheck(state: RootState, item: TrackedItem, occasion: Occasion, now: number): boolean {
+  if (waitsForKey(state, item)) return false;
+  if (occasion === 'manual') return manualCheckWait(item, now) === null;
+  const failure = state.session.checkFailures[item.id];
+  const isResting = failure?.kind === 'emptyPage' && isWithin(REST_AFTER_EMPTY_PAGE_MS, failure.at, now);
+  return isDailyCheckDue(item, now) && !isResting;
+}
+
+function recordRank(item: TrackedItem, occasion: Occasion): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { videoData, notifier }) => {
+    const { id, source } = item;
+    // This costs no search, and spares those that could never find the video.
+    if (!(await videoData[source].video(item.videoId, { fresh: true })))
+      return void dispatch(videoMissed({ id, at: toIso(Date.now()) }));
+
+    const { above, ...finding } = await scanRank(videoData[source], item, occasion);
+    // It may have been deleted, or its alerts switched, while the search was out.
+    const before = selectItem(getState(), id);
+    if (!before) return;
+    const check = { id: randomUUID(), ...finding };
+    dispatch(rankChecked({ id, check, manual: occasion === 'manual' }));
+
+    const alert = alertText(before, check.rank, getState().settings.alertThreshold);
+    const title = dotted(source === 'sample' && 'Sample', item.keyword, item.videoTitle);
+    // Permission can be withdrawn at any time, and the check stands without its alert.
+    if (alert) await notifier.notify(title, alert, id).catch(() => undefined);
+    await dispatch(lookUpRivals(item, check.id, above));
+  };
+}
+
+/** Resolves to why it failed, if it did. A failed check records no rank. */
+function checkInTurn(id: string, occasion: Occasion): AppThunk<Promise<FailureKind | undefined>> {
+  return (dispatch, getState, { trackerQueue }) => {
+    const checkedBefore = selectItem(getState(), id)?.lastCheckedAt;
+    return trackerQueue(async () => {
+      const item = selectItem(getState(), id);
+      if (!item || !mayCheck(getState(), item, occasion, Date.now())) return;
       // The daily check that it waited behind has just fetched the answer.
       if (item.lastCheckedAt !== checkedBefore && isWithin(MINUTE_MS, item.lastCheckedAt, Date.now())) return;
 
-      const finding = await scanRank(videoData[item.source], item, manual ? 'manual' : 'daily');
-      // It may have been deleted, or its alerts switched, while the search was out.
-      const before = find();
-      if (!before) return;
-      dispatch(rankChecked({ id, check: { id: randomUUID(), ...finding }, manual }));
-
-      const alert = alertText(before, finding.rank, getState().settings.alertThreshold);
-      const title = dotted(item.source === 'sample' && 'Sample', item.keyword, item.videoTitle);
-      // Permission can be withdrawn at any time, and the check stands without its alert.
-      if (alert) await notifier.notify(title, alert, id).catch(() => undefined);
+      dispatch(checkFailuresCleared([id]));
+      const kind = await dispatch(recordRank(item, occasion)).then(() => undefined, failureKindOf);
+      if (kind) dispatch(checkFailed({ id, kind, at: Date.now() }));
+      return kind;
     });
   };
 }
 
-/** Bypasses the cache, at most once an hour. A failure rejects, and records nothing. */
-export function checkNow(id: string): AppThunk<Promise<void>> {
-  return check(id, true);
+/** Bypasses the cache, at most once an hour. */
+export function checkNow(id: string): AppThunk<Promise<FailureKind | undefined>> {
+  return checkInTurn(id, 'manual');
+}
+
+function checkThoseDue(items: readonly TrackedItem[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { rows }) => {
+    let obstacle: FailureKind | undefined;
+    const due = items.filter((item) => mayCheck(getState(), item, 'daily', Date.now()));
+    for (const { id, source } of due) {
+      if (source === 'live' && obstacle) {
+        dispatch(checkFailed({ id, kind: obstacle, at: Date.now() }));
+        continue;
+      }
+      const kind = await dispatch(checkInTurn(id, 'daily'));
+      if (source === 'live' && kind && !isPassing(kind)) obstacle = kind;
+    }
+    await rows.settled();
+  };
 }
 
 /** Checks every item that has gone a day without. It needs no screen, and resolves once the results are stored. */
 export function runDailyChecks(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { rows }) => {
-    let failure: FailureKind | null = null;
-    dispatch(dailyCheckFailureSet(null));
-    for (const { id, source } of selectTrackedItems(getState())) {
-      if (source === 'live' && failure && !isPassing(failure)) continue;
-      failure = (await dispatch(check(id, false)).catch(failureKindOf)) ?? failure;
-    }
-    dispatch(dailyCheckFailureSet(failure));
-    await rows.settled();
+  return (dispatch, getState) => dispatch(checkThoseDue(selectTrackedItems(getState())));
+}
+
+export function retryDailyChecks(items: readonly TrackedItem[]): AppThunk<Promise<void>> {
+  return (dispatch) => {
+    dispatch(checkFailuresCleared(items.map(({ id }) => id)));
+    return dispatch(checkThoseDue(items));
   };
 }

@@ -19,9 +19,9 @@ function movement(from: Rank, to: Rank): Movement | null {
     : { mark: `▼${places}`, spoken: `down ${places}`, isGain: false };
 }
 
-export function lastMovement({ checks }: TrackedItem): Movement | null {
+export function lastMovement({ checks, missingAt }: TrackedItem): Movement | null {
   const [before, latest] = checks.slice(-2);
-  return before && latest ? movement(before.rank, latest.rank) : null;
+  return before && latest && !missingAt ? movement(before.rank, latest.rank) : null;
 }
 
 /** What to tell the creator about a new rank, or null if it is no news. */

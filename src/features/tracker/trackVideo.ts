@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
 import { Failure } from '@/domain/model/failure';
-import type { SearchScope } from '@/domain/model/keywordRun';
 import { type TrackedItem, withCheck } from '@/domain/model/tracking';
 import type { AppThunk } from '@/store/services';
 import { vacantSlots } from '@/store/persistence';
@@ -9,21 +8,24 @@ import { selectSlots, selectTrackedItems } from '@/store/selectors';
 import { itemTracked } from '@/store/slices/tracker';
 import { toIso } from '@/utils/time';
 
-import { inTrackerTurn } from './checks';
 import { scanRank } from './rankScan';
+import { lookUpRivals } from './rivals';
 
-export interface TrackRequest extends SearchScope {
-  videoId: string;
-  keyword: string;
-}
+export type TrackRequest = Pick<TrackedItem, 'source' | 'locale' | 'videoId' | 'keyword' | 'opportunity'>;
+
+export type Refusal = 'duplicate' | 'noSlot';
 
 /** Adds an item with its first rank. A failed look-up rejects, and adds nothing. */
-export function trackVideo(request: TrackRequest): AppThunk<Promise<TrackedItem | 'duplicate' | 'noSlot'>> {
-  return (dispatch, getState, { videoData, rows }) =>
-    inTrackerTurn(async () => {
-      const { videoId, keyword, source } = request;
+export function trackVideo(request: TrackRequest): AppThunk<Promise<TrackedItem | Refusal>> {
+  return (dispatch, getState, { videoData, rows, trackerQueue }) =>
+    trackerQueue(async () => {
+      const { videoId, keyword, source, locale } = request;
       const isSame = (item: TrackedItem): boolean =>
-        item.source === source && item.videoId === videoId && item.keyword === keyword;
+        item.source === source &&
+        item.videoId === videoId &&
+        item.keyword === keyword &&
+        item.locale.region === locale.region &&
+        item.locale.language === locale.language;
       if (selectTrackedItems(getState()).some(isSame)) return 'duplicate';
       const { used, available } = selectSlots(getState());
       const [slot] = await vacantSlots(rows, source);
@@ -32,7 +34,7 @@ export function trackVideo(request: TrackRequest): AppThunk<Promise<TrackedItem 
       // The video comes first, so that a wrong link costs no search.
       const video = await videoData[source].video(videoId);
       if (!video) throw new Failure('videoNotFound');
-      const finding = await scanRank(videoData[source], request, 'first');
+      const { above, ...finding } = await scanRank(videoData[source], request, 'first');
 
       const unchecked: TrackedItem = {
         ...request,
@@ -48,8 +50,10 @@ export function trackVideo(request: TrackRequest): AppThunk<Promise<TrackedItem 
         lastManualCheckAt: null,
         checks: [],
       };
-      const item = withCheck(unchecked, { id: randomUUID(), ...finding });
+      const check = { id: randomUUID(), ...finding };
+      const item = withCheck(unchecked, check);
       dispatch(itemTracked(item));
+      void dispatch(lookUpRivals(item, check.id, above));
       return item;
     });
 }

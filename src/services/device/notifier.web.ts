@@ -9,10 +9,10 @@ export const notifier: Notifier = {
   },
 
   async notify(title, body, itemId) {
-    new Notification(title, { body }).addEventListener('click', () => {
+    new Notification(title, { body }).onclick = () => {
       window.focus();
       window.dispatchEvent(new CustomEvent(TAP_EVENT, { detail: itemId }));
-    });
+    };
   },
 
   receiveTaps(onTap) {

@@ -4,27 +4,37 @@ import type { FailureKind } from '@/domain/model/failure';
 import type { DataSource } from '@/domain/model/video';
 import type { StorageTrouble } from '@/services/storage/rowStore';
 
+interface CheckFailure {
+  kind: FailureKind;
+  at: number;
+}
+
 interface Session {
   /** Live when there is a data key. */
   source: DataSource;
   /** Changes whenever the data key does. */
   keyId: string;
   troubles: Partial<Record<StorageTrouble, 'shown' | 'dismissed'>>;
-  dailyCheckFailure: FailureKind | null;
+  /** By item, until its next check. */
+  checkFailures: Record<string, CheckFailure>;
 }
 
-const initialState: Session = { source: 'sample', keyId: '', troubles: {}, dailyCheckFailure: null };
+const initialState: Session = { source: 'sample', keyId: '', troubles: {}, checkFailures: {} };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
     keyLoaded(session, { payload: keyId }: PayloadAction<string>) {
+      if (keyId !== session.keyId) session.checkFailures = {};
       session.keyId = keyId;
       session.source = keyId ? 'live' : 'sample';
     },
-    dailyCheckFailureSet(session, { payload: failure }: PayloadAction<FailureKind | null>) {
-      session.dailyCheckFailure = failure;
+    checkFailed(session, { payload: { id, ...failure } }: PayloadAction<CheckFailure & { id: string }>) {
+      session.checkFailures[id] = failure;
+    },
+    checkFailuresCleared(session, { payload: ids }: PayloadAction<string[]>) {
+      for (const id of ids) delete session.checkFailures[id];
     },
     troubleFound({ troubles }, { payload: trouble }: PayloadAction<StorageTrouble>) {
       // Every failed save is news; a row that will not load is met again at each read.
@@ -36,4 +46,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { keyLoaded, dailyCheckFailureSet, troubleFound, troubleDismissed } = sessionSlice.actions;
+export const { keyLoaded, checkFailed, checkFailuresCleared, troubleFound, troubleDismissed } =
+  sessionSlice.actions;

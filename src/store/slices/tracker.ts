@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type RankCheck, slotKey, type TrackedItem, withCheck } from '@/domain/model/tracking';
+import { type RankCheck, type Rival, slotKey, type TrackedItem, withCheck } from '@/domain/model/tracking';
 
 type Items = Record<string, TrackedItem>;
 
@@ -31,7 +31,16 @@ export const trackerSlice = createSlice({
       if (payload.manual) item.lastManualCheckAt = payload.check.checkedAt;
       items[slotKey(item)] = withCheck(item, payload.check);
     },
+    rivalsFound(items, { payload }: PayloadAction<{ id: string; checkId: string; rivals: Rival[] }>) {
+      const item = find(items, payload.id);
+      if (item?.checks.at(-1)?.id === payload.checkId) item.rivals = payload.rivals;
+    },
+    videoMissed(items, { payload }: PayloadAction<{ id: string; at: string }>) {
+      const item = find(items, payload.id);
+      if (item) item.missingAt = payload.at;
+    },
   },
 });
 
-export const { itemTracked, itemDeleted, alertsSet, rankChecked } = trackerSlice.actions;
+export const { itemTracked, itemDeleted, alertsSet, rankChecked, rivalsFound, videoMissed } =
+  trackerSlice.actions;

@@ -8,8 +8,6 @@ import { useCopyAndShare } from '@/components/tool/useCopyAndShare';
 import { Button } from '@/components/ui/Button';
 import { ToastProvider, useToast } from '@/components/ui/Toast';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: async () => true }));
-
 const wrapper = ({ children }) => (
   <ToastProvider>
     <NavigationContainer>

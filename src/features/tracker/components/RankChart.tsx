@@ -1,16 +1,18 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import type { RankCheck } from '@/domain/model/tracking';
+import { PINNED_TEXT } from '@/theme/measures';
+import { VOICES } from '@/theme/typography';
 import { usePalette } from '@/theme/useTheme';
 import { isPresent } from '@/utils/collections';
 import { counted, shortDate } from '@/utils/format';
 
-import { plotRanks } from './plot';
-import { UNRANKED } from './rankChange';
+import { plotRanks, scaleOf } from './plot';
+import { UNRANKED } from '../rankChange';
 
 const INSET = 4;
 const SPARKLINE_CHECKS = 14;
@@ -26,9 +28,9 @@ function Line({
   height,
   testID,
 }: Props & { width: number; height: number; testID: string }): ReactElement {
-  const color = usePalette().accentText;
+  const colors = usePalette();
   const ranks = checks.map(({ rank }) => rank);
-  const { points, path } = plotRanks(ranks, width - 2 * INSET, height - 2 * INSET);
+  const { points, rankedPath, unrankedPath } = plotRanks(ranks, width - 2 * INSET, height - 2 * INSET);
   const latest = ranks.slice(-SPARKLINE_CHECKS).map((rank) => rank ?? 'unranked');
   return (
     <View
@@ -39,9 +41,16 @@ function Line({
     >
       <Svg width={width} height={height}>
         <G transform={`translate(${INSET} ${INSET})`}>
-          <Path d={path} stroke={color} strokeWidth={1.8} strokeLinejoin="round" fill="none" />
-          {points.map(({ x, y }) => (
-            <Circle key={x} cx={x} cy={y} r={points.length > 30 ? 1.6 : 2.4} fill={color} />
+          <Path d={rankedPath} stroke={colors.accentText} strokeWidth={1.8} strokeLinecap="round" />
+          <Path d={unrankedPath} stroke={colors.bad} strokeWidth={1.4} strokeDasharray="3 2" />
+          {points.map(({ x, y, isRanked }) => (
+            <Circle
+              key={x}
+              cx={x}
+              cy={y}
+              r={width / points.length < 8 ? 1.4 : 2.4}
+              fill={isRanked ? colors.accentText : colors.bad}
+            />
           ))}
         </G>
       </Svg>
@@ -55,22 +64,25 @@ export function Sparkline({ checks }: Props): ReactElement {
 
 export function RankChart({ checks }: Props): ReactElement {
   const [width, setWidth] = useState(0);
-  const ranks = checks.map(({ rank }) => rank).filter(isPresent);
-  if (ranks.length === 0) return <Text voice="note">{`${UNRANKED} at any check so far.`}</Text>;
-  const scale = [...new Set([Math.min(...ranks), Math.max(...ranks)])];
+  const scale = scaleOf(
+    checks.map(({ rank }) => rank),
+    CHART_HEIGHT - 2 * INSET,
+  );
+  if (scale.every(({ rank }) => rank === null))
+    return <Text voice="note">{`${UNRANKED} at any check so far.`}</Text>;
   const dates = [
     ...new Set([checks[0], checks.at(-1)].filter(isPresent).map(({ checkedAt }) => shortDate(checkedAt))),
   ];
   return (
     <Column gap={4}>
       <Row gap={6}>
-        <Column
-          style={{ height: CHART_HEIGHT, justifyContent: scale.length > 1 ? 'space-between' : 'center' }}
-        >
-          {scale.map((rank) => (
-            <Text key={rank} voice="measure">{`#${rank}`}</Text>
+        <View style={styles.scale}>
+          {scale.map(({ rank, y }) => (
+            <Text key={rank} voice="measure" {...PINNED_TEXT} style={[styles.mark, { top: INSET + y }]}>
+              {rank === null ? 'Out' : `#${rank}`}
+            </Text>
           ))}
-        </Column>
+        </View>
         <Column fill onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
           {width > 0 && <Line testID="rank-chart" checks={checks} width={width} height={CHART_HEIGHT} />}
         </Column>
@@ -85,3 +97,8 @@ export function RankChart({ checks }: Props): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  scale: { width: 32, height: CHART_HEIGHT },
+  mark: { position: 'absolute', marginTop: -VOICES.measure.lineHeight / 2 },
+});
