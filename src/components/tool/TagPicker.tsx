@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { entryKey, type EntryOf } from '@/domain/model/history';
+import { entryKey, type EntryOf, type HistoryEntry } from '@/domain/model/history';
 import { joinTags, TAG_LIMIT, tagCharacters } from '@/domain/metadata/tagLimit';
 import { useServices } from '@/store/hooks';
+import { counted } from '@/utils/format';
 
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Bar } from '../ui/gauges';
@@ -10,23 +11,31 @@ import { Pinned, Row } from '../ui/layout';
 import { ResultFrame } from './ResultFrame';
 import { Text } from '../ui/Text';
 
+export interface OfferedTag {
+  tag: string;
+  /** How many of the ranking channels use it, where that is known. */
+  channels?: number;
+}
+
 interface Props {
   entry: EntryOf<'tags' | 'extract'>;
+  /** In the order that they are shown and copied. */
+  tags: readonly OfferedTag[];
   summary: string;
   /** Shown above the chips. */
   children?: ReactNode;
 }
 
 /** Tags to choose from, under YouTube's limit. The choice is saved with the entry. */
-export function TagPicker({ entry, summary, children }: Props): ReactElement {
+export function TagPicker({ entry, tags, summary, children }: Props): ReactElement {
   const { history } = useServices();
-  const { tags, selected } = entry.output;
+  const { selected } = entry.output;
   const characters = tagCharacters(selected);
   const isOver = characters > TAG_LIMIT;
 
-  function toggle(tag: string): void {
-    const next = tags.filter((other) => selected.includes(other) !== (other === tag));
-    void history.revise(entryKey(entry), ({ pinned }) => withSelection({ ...entry, pinned }, next));
+  function toggle(tapped: string): void {
+    const next = tags.map(({ tag }) => tag).filter((tag) => selected.includes(tag) !== (tag === tapped));
+    void history.revise(entryKey(entry), (saved) => withSelection(saved, next));
   }
 
   return (
@@ -50,12 +59,13 @@ export function TagPicker({ entry, summary, children }: Props): ReactElement {
       >
         {children}
         <ChipGroup label="Tags">
-          {tags.map((tag, index) => (
+          {tags.map(({ tag, channels }, index) => (
             <Chip
               key={index}
               testID="tag-chip"
               role="checkbox"
               label={tag}
+              badge={channels === undefined ? undefined : usageBadge(channels)}
               checked={selected.includes(tag)}
               onPress={() => toggle(tag)}
             />
@@ -66,6 +76,10 @@ export function TagPicker({ entry, summary, children }: Props): ReactElement {
   );
 }
 
-function withSelection<Entry extends Props['entry']>(entry: Entry, selected: string[]): Entry {
+function usageBadge(channels: number): { text: string; spoken: string } {
+  return { text: `×${channels}`, spoken: `used by ${counted(channels, 'channel')}` };
+}
+
+function withSelection<Entry extends HistoryEntry>(entry: Entry, selected: string[]): Entry {
   return { ...entry, output: { ...entry.output, selected } };
 }

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import type { ToolId } from '@/domain/model/history';
 
@@ -23,14 +23,23 @@ interface Props<Id extends ToolId> {
   skeleton: 'rows' | 'chips';
   /** Pinned under the field. */
   controls?: ReactNode;
+  /** Inputs that are one tap away while there is no result. */
+  shortcuts?: ReactNode;
   /** Shown in place of everything under the controls. */
   blocker?: ReactNode;
 }
 
 /** A tool with one field: its empty, loading, failed and finished states. */
 export function ToolScreen<Id extends ToolId>(props: Props<Id>): ReactElement {
-  const { tool, input, run, Result, intro, suggests, skeleton, controls, blocker } = props;
-  const { submit } = input.field;
+  const { tool, input, run, Result, intro, suggests, skeleton, controls, shortcuts, blocker } = props;
+  const { submit, error } = input.field;
+
+  // Under refused text, the last result or failure would read as its answer.
+  const forgetLastRun = useEffectEvent(run.reset);
+  useEffect(() => {
+    if (error) forgetLastRun();
+  }, [error]);
+
   const idle = (
     <>
       {run.failure ? (
@@ -38,6 +47,7 @@ export function ToolScreen<Id extends ToolId>(props: Props<Id>): ReactElement {
       ) : (
         <StateMessage icon={tool.icon} title={tool.blurb} body={intro} />
       )}
+      {shortcuts}
       <SampleSuggestions of={suggests} onPick={submit} />
     </>
   );

@@ -14,15 +14,18 @@ const PLUS = 'M7 2.5v9M2.5 7h9';
 interface Props extends Action {
   role?: 'button' | 'checkbox' | 'radio';
   checked?: boolean;
+  /** A small figure after the label, and the words that are spoken for it. */
+  badge?: { text: string; spoken: string };
 }
 
-export function Chip({ label, onPress, testID, role = 'button', checked }: Props): ReactElement {
+export function Chip({ label, onPress, testID, role = 'button', checked, badge }: Props): ReactElement {
   const styles = useStyles();
   const colors = usePalette();
   return (
     <Touchable
       role={role}
       aria-checked={checked}
+      aria-label={badge && `${label}, ${badge.spoken}`}
       testID={testID}
       onPress={() => onPress()}
       style={styles.target}
@@ -39,9 +42,14 @@ export function Chip({ label, onPress, testID, role = 'button', checked }: Props
             />
           </Svg>
         )}
-        <Text color={checked === false ? 'softInk' : 'ink'} style={styles.label}>
+        <Text testID="chip-label" color={checked === false ? 'softInk' : 'ink'} style={styles.label}>
           {label}
         </Text>
+        {badge && (
+          <Text testID="chip-badge" voice="measure">
+            {badge.text}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

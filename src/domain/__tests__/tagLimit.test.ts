@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 
-import { joinTags, tagCharacters, tagsThatFit } from '../metadata/tagLimit';
+import { joinTags, pasteableTags, tagCharacters, tagsThatFit } from '../metadata/tagLimit';
 
-const tags = fc.array(fc.stringMatching(/^[a-z料]{1,20}( [a-z]{1,20})?$/), { maxLength: 60, size: 'max' });
+const tags = fc.uniqueArray(fc.stringMatching(/^[a-z料]{1,20}( [a-z]{1,20})?$/), {
+  maxLength: 60,
+  size: 'max',
+});
 
 test.each([
   [[], 0],
@@ -17,8 +20,23 @@ test('exactly 500 fits, and a tag that does not fit makes way for a shorter one'
 });
 
 test('copied tags hold nothing that YouTube refuses or would split', () => {
-  expect(joinTags(['i <3 you', 'red, blue', '<>'])).toBe('i 3 you,red blue');
+  expect(joinTags(['i <3 you', 'red, blue', '<>'])).toBe('i 3 you,red,blue');
+  expect([joinTags(['red, blue', 'red']), tagCharacters(['red, blue', 'red'])]).toEqual(['red,blue', 8]);
 });
+
+test.each([
+  ['"top 10"', ['top 10']],
+  ['"12" vinyl"', ['12" vinyl']],
+  ['the “best” bread', ['the best bread']],
+  ['"rye", "spelt",', ['rye', 'spelt']],
+  ["'rye'", ['rye']],
+  ["rock 'n' roll", ["rock 'n' roll"]],
+  ['«хлеб»', ['хлеб']],
+  ['דו"ח', ['דו"ח']],
+  ['1,000,000 subscribers', ['1000000 subscribers']],
+  ['2026,100 days', ['2026', '100 days']],
+  ['パン、料理，簡単', ['パン', '料理', '簡単']],
+])('%j is pasted as %j', (stored, pasted) => expect(pasteableTags(stored)).toEqual(pasted));
 
 test('the count is the length of the list with its spaced tags quoted', () => {
   fc.assert(

@@ -14,6 +14,10 @@ const CHANNEL_ID = /^UC[\w-]{22}$/;
 const CHANNEL_NAME = /^[\p{L}\p{M}\p{N}._·-]{1,100}$/u;
 
 const HOST = /(?:^|\.)(?:youtube(?:-nocookie|kids)?\.com|youtu\.be)$/;
+/** Search results and social apps pass a link through an address of their own. */
+const WRAPPER_HOST =
+  /(?:^|\.)(?:google\.(?:com?\.)?[a-z]{2,3}|duckduckgo\.com|lm?\.(?:facebook|instagram|messenger)\.com)$/;
+const ONWARD_PARAMETERS = listOf('continue, u, url, q, uddg, imgrefurl');
 // Matches any site's address whole, so that "example.com/youtu.be/…" is not taken for ours.
 const ADDRESS = /(?<![\w.-])(?:[\w-]+\.)+[a-z]{2,}(?::\d+)?[/?#][^\s<>"\]]*/gi;
 const APP_LINK = /^(?:vnd\.)?youtube:(?:\/\/)?(?:watch\?v=)?([\w-]{11})(?![\w.-])/i;
@@ -42,12 +46,22 @@ function decoded(segment: string): string {
   }
 }
 
-/** YouTube's addresses in a text, with consent and attribution redirects followed. */
+function wrappedBy({ searchParams, hash }: URL): string[] {
+  // Google plays a video over its results, and names it in the fragment.
+  const playing = /\bvid:([\w-]+)/.exec(hash)?.[1];
+  return [...ONWARD_PARAMETERS.map((name) => searchParams.get(name)), playing && watchUrl(playing)].filter(
+    isPresent,
+  );
+}
+
+/** YouTube's addresses in a text, with any that a redirect wraps read out of it. */
 function addressesIn(text: string): Address[] {
   return (text.match(ADDRESS) ?? []).flatMap((found): Address[] => {
     const url = parseUrl(`https://${found.replace(WRAPPING, '').replace(/&amp;/g, '&')}`);
     const host = url?.hostname.toLowerCase() ?? '';
-    if (!url || !HOST.test(host)) return [];
+    if (!url) return [];
+    if (WRAPPER_HOST.test(host)) return wrappedBy(url).flatMap(addressesIn);
+    if (!HOST.test(host)) return [];
     const onward = url.searchParams.get('continue') ?? url.searchParams.get('u');
     if (onward) return addressesIn(onward.startsWith('/') ? `youtube.com${onward}` : onward);
     return [{ host, path: url.pathname.split('/').filter(Boolean).map(decoded), query: url.searchParams }];

@@ -40,7 +40,16 @@ const entryOf = <Tool extends string, Output extends z.ZodType>(tool: Tool, outp
 
 export const HistoryEntry = z.discriminatedUnion('tool', [
   entryOf('keywords', KeywordRun),
-  entryOf('tags', TagChoice.extend({ videosUsed: z.int() })),
+  entryOf(
+    'tags',
+    TagChoice.extend({
+      videosUsed: z.int(),
+      /** How many channels use each of the tags, in their order. */
+      channelCounts: z.array(z.int()).optional(),
+      /** Those that the creator added. */
+      ownTags: texts.optional(),
+    }),
+  ),
   entryOf(
     'extract',
     TagChoice.extend({

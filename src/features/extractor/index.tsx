@@ -21,7 +21,11 @@ const PASTE_PAUSE_MS = 400;
 function ExtractResult({ entry }: ResultProps<'extract'>): ReactElement {
   const { video, tags } = entry.output;
   return (
-    <TagPicker entry={entry} summary={`${counted(tags.length, 'tag')}, in the video’s order`}>
+    <TagPicker
+      entry={entry}
+      tags={tags.map((tag) => ({ tag }))}
+      summary={`${counted(tags.length, 'tag')}, in the video’s order`}
+    >
       <Card>
         <Row gap={12}>
           <Thumbnail videoId={video.id} url={video.thumbnailUrl} />

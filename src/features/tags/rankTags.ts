@@ -1,41 +1,85 @@
-import { pasteableTag } from '@/domain/metadata/tagLimit';
+import { createNameCheck } from '@/domain/language/channelNames';
+import { indexText, shareFound, termsOf } from '@/domain/language/words';
+import { pasteableTags, tagsThatFit } from '@/domain/metadata/tagLimit';
+import type { OutputOf } from '@/domain/model/history';
 import type { Video } from '@/domain/model/video';
 import { uniqueBy } from '@/utils/collections';
 import { lowerCase, tidy } from '@/utils/text';
 
+export const TOP_VIDEOS = 10;
 export const FEWEST_TAGS = 15;
 const MOST_TAGS = 30;
 
-type Tagged = Pick<Video, 'tags' | 'views'>;
+/** Old player settings, such as "yt:cc=on", which nobody searches for. */
+const PLAYER_SETTING = /^yt:/i;
 
-/** By how many videos use each, then by those videos' views. A tag keeps the spelling it was first seen in. */
-export function rankTags(videos: readonly Tagged[]): string[] {
-  const tallies = new Map<string, { tag: string; videos: number; views: number }>();
-  for (const video of videos) {
-    const tags = video.tags.map((tag) => pasteableTag(tidy(tag))).filter(Boolean);
-    for (const tag of uniqueBy(tags, lowerCase)) {
-      const tally = tallies.get(lowerCase(tag)) ?? { tag, videos: 0, views: 0 };
-      tallies.set(lowerCase(tag), {
-        ...tally,
-        videos: tally.videos + 1,
-        views: tally.views + (video.views ?? 0),
-      });
-    }
-  }
-  return [...tallies.values()]
-    .sort((a, b) => b.videos - a.videos || b.views - a.views)
-    .slice(0, MOST_TAGS)
-    .map(({ tag }) => tag);
+type Tagged = Pick<Video, 'channelId' | 'channelTitle' | 'title' | 'tags' | 'views'>;
+
+export interface Topic {
+  phrase: string;
+  /** The title of the creator's own channel, which is theirs to use. */
+  ownName?: string;
 }
 
-/** Draws on the next results, one at a time, only while there are too few tags. It never pads. */
-export function tagsFrom(
-  top: readonly Tagged[],
-  next: readonly Tagged[],
-): { tags: string[]; videosUsed: number } {
-  const tags = rankTags(top);
-  const [another, ...rest] = next;
-  return tags.length < FEWEST_TAGS && another
-    ? tagsFrom([...top, another], rest)
-    : { tags, videosUsed: top.length };
+interface Tally {
+  tag: string;
+  channels: Set<string>;
+  views: number;
+}
+
+/** Equal for tags that differ only in letter case, in any language's rules, or in being written as a hashtag. */
+export function tagKey(tag: string): string {
+  return lowerCase(tag).replace(/ı/g, 'i').replace(/^#/, '');
+}
+
+function tagsIn(stored: string): string[] {
+  return pasteableTags(tidy(stored)).filter((tag) => /[\p{L}\p{N}]/u.test(tag) && !PLAYER_SETTING.test(tag));
+}
+
+/** The phrase, then the rest by how many channels use each, then by views. A tag keeps its first spelling. */
+function tally(phrase: string, videos: readonly Tagged[]): [Tally, ...Tally[]] {
+  const lead: Tally = { tag: pasteableTags(phrase).join(' '), channels: new Set(), views: 0 };
+  const tallies = new Map([[tagKey(lead.tag), lead]]);
+  for (const { tags, channelId, views } of videos) {
+    for (const tag of uniqueBy(tags.flatMap(tagsIn), tagKey)) {
+      const count = tallies.get(tagKey(tag)) ?? { tag, channels: new Set(), views: 0 };
+      count.channels.add(channelId);
+      count.views += views ?? 0;
+      tallies.set(tagKey(tag), count);
+    }
+  }
+  const rest = [...tallies.values()].slice(1);
+  return [lead, ...rest.sort((a, b) => b.channels.size - a.channels.size || b.views - a.views)];
+}
+
+/**
+ * The tags of the top ten videos, with those that are safe to paste selected. It draws on the next results, one at a
+ * time, only while there are too few tags, and never pads.
+ */
+export function suggestTags({ phrase, ownName = '' }: Topic, videos: readonly Tagged[]): OutputOf<'tags'> {
+  const namesChannel = createNameCheck(`${phrase} ${ownName}`, videos);
+
+  function rankTop(videoCount: number): Tally[] {
+    const [lead, ...rest] = tally(phrase, videos.slice(0, videoCount));
+    const kept = [lead];
+    for (const next of rest)
+      if (kept.length < MOST_TAGS && !namesChannel(next.tag, next.channels.size)) kept.push(next);
+    return kept;
+  }
+
+  let videosUsed = Math.min(TOP_VIDEOS, videos.length);
+  let ranked = rankTop(videosUsed);
+  while (ranked.length < FEWEST_TAGS && videosUsed < videos.length) ranked = rankTop(++videosUsed);
+
+  const terms = termsOf(phrase);
+  // What one channel alone uses, with no word of the phrase, is likely about that video and no other.
+  const onTopic = ranked.filter(
+    ({ tag, channels }, place) => place === 0 || channels.size > 1 || shareFound(terms, indexText(tag)) > 0,
+  );
+  return {
+    tags: ranked.map(({ tag }) => tag),
+    channelCounts: ranked.map(({ channels }) => channels.size),
+    selected: tagsThatFit(onTopic.map(({ tag }) => tag)),
+    videosUsed,
+  };
 }
