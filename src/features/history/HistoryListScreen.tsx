@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Activity, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useDebounce } from 'use-debounce';
 
@@ -15,13 +16,13 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import type { ToolId } from '@/domain/model/history';
 import { TOOLS } from '@/features/tools/catalog';
 import { useMoves } from '@/navigation/hooks';
-import type { HistoryList } from '@/services/storage/historyStore';
+import type { HistoryItem, HistoryList } from '@/services/storage/historyStore';
 import { useServices } from '@/store/hooks';
 import { GUTTER } from '@/theme/measures';
 
 import { findEntries } from './findEntries';
 import { HistoryRow } from './HistoryRow';
-import { useHistoryActions, useHistoryList } from './useHistory';
+import { type HistoryActions, useHistoryActions, useHistoryList } from './useHistory';
 
 const FILTERS = [{ id: null, name: 'All' }, ...Object.values(TOOLS)];
 
@@ -54,16 +55,77 @@ function NothingToShow({ list }: { list: HistoryList }): ReactElement {
   );
 }
 
-export function HistoryListScreen(): ReactElement {
+function Rows({ items, actions }: { items: HistoryItem[]; actions: HistoryActions }): ReactElement {
   const moves = useMoves();
-  const list = useHistoryList();
-  const actions = useHistoryActions();
+  const open = useCallback((entry: string) => moves.open('historyEntry', { entry }), [moves]);
+  // A browser gives a covered screen no size. Awake, the list would find every row flat, draw them all and lose its place.
+  const isAsleep = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <Activity mode={isAsleep ? 'hidden' : 'visible'}>
+      <GestureHandlerRootView>
+        <FlashList
+          data={items}
+          keyExtractor={(item) => item.key}
+          renderItem={({ item }) => (
+            <HistoryRow item={item} onOpen={open} onPin={actions.pin} onDelete={actions.remove} />
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.gutter}
+        />
+      </GestureHandlerRootView>
+    </Activity>
+  );
+}
+
+/** It holds the search and the filter, so both go with the last entry and cannot hide the next one. */
+function Entries({ list, actions }: { list: HistoryList; actions: HistoryActions }): ReactElement {
   const [tool, setTool] = useState<ToolId | null>(null);
   const [typed, setTyped] = useState('');
   const [query] = useDebounce(typed, 200);
-  const [isClearing, setClearing] = useState(false);
   const shown = useMemo(() => findEntries(list.items, tool, query), [list, tool, query]);
-  const open = useCallback((entry: string) => moves.open('historyEntry', { entry }), [moves]);
+
+  return (
+    <>
+      <Pinned style={styles.search}>
+        <Field
+          testID="history-search"
+          icon="search-outline"
+          label="Search History"
+          placeholder="Search History"
+          value={typed}
+          onChangeText={setTyped}
+        />
+      </Pinned>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.filters}
+        contentContainerStyle={styles.gutter}
+      >
+        <ChipGroup role="radiogroup" label="Tool">
+          {FILTERS.map(({ id, name }) => (
+            <Chip key={name} role="radio" label={name} checked={id === tool} onPress={() => setTool(id)} />
+          ))}
+        </ChipGroup>
+      </ScrollView>
+      {shown.length > 0 ? (
+        // A new search starts from the top.
+        <Rows key={`${tool} ${query}`} items={shown} actions={actions} />
+      ) : (
+        <Page>
+          <NothingToShow list={list} />
+        </Page>
+      )}
+    </>
+  );
+}
+
+export function HistoryListScreen(): ReactElement {
+  const list = useHistoryList();
+  const actions = useHistoryActions();
+  const [isClearing, setClearing] = useState(false);
   const hasEntries = list.items.length > 0;
 
   return (
@@ -76,54 +138,8 @@ export function HistoryListScreen(): ReactElement {
         )
       }
     >
-      {hasEntries && (
-        <>
-          <Pinned style={styles.search}>
-            <Field
-              testID="history-search"
-              icon="search-outline"
-              label="Search History"
-              placeholder="Search History"
-              value={typed}
-              onChangeText={setTyped}
-            />
-          </Pinned>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.filters}
-            contentContainerStyle={styles.gutter}
-          >
-            <ChipGroup role="radiogroup" label="Tool">
-              {FILTERS.map(({ id, name }) => (
-                <Chip
-                  key={name}
-                  role="radio"
-                  label={name}
-                  checked={id === tool}
-                  onPress={() => setTool(id)}
-                />
-              ))}
-            </ChipGroup>
-          </ScrollView>
-        </>
-      )}
-      {shown.length > 0 ? (
-        <GestureHandlerRootView>
-          <FlashList
-            // A new search starts from the top.
-            key={`${tool} ${query}`}
-            data={shown}
-            keyExtractor={(item) => item.key}
-            renderItem={({ item }) => (
-              <HistoryRow item={item} onOpen={open} onPin={actions.pin} onDelete={actions.remove} />
-            )}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.gutter}
-          />
-        </GestureHandlerRootView>
+      {hasEntries ? (
+        <Entries list={list} actions={actions} />
       ) : (
         <Page>
           <NothingToShow list={list} />

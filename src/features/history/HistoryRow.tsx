@@ -24,7 +24,7 @@ export const HistoryRow = memo(function HistoryRow({ item, onOpen, onPin, onDele
   const styles = useStyles();
   const { key, title, pinned } = item;
   const tool = TOOLS[item.tool];
-  const kind = dotted(tool.name, item.sample && 'Sample', pinned && 'Pinned');
+  const kind = dotted(tool.name, item.detail, item.sample && 'Sample', pinned && 'Pinned');
   const date = dateAndTime(item.createdAt);
   // In a browser, the release that ends a swipe is also a click.
   const isSwiping = useRef(false);

@@ -5,6 +5,7 @@ import { useToast } from '@/components/ui/Toast';
 import type { HistoryList } from '@/services/storage/historyStore';
 import { useAppDispatch, useServices } from '@/store/hooks';
 import { recentSeedsCleared } from '@/store/slices/recentSeeds';
+import { forgetTagEntries } from '@/store/tagEntries';
 
 /** Shorter than a deliberate second tap, longer than a double tap. */
 const DOUBLE_TAP_MS = 350;
@@ -23,7 +24,7 @@ export function useHistoryList(): HistoryList {
   return list;
 }
 
-interface HistoryActions {
+export interface HistoryActions {
   pin(key: string, pinned: boolean): void;
   remove(key: string): void;
   clear(): void;
@@ -33,30 +34,38 @@ export function useHistoryActions(): HistoryActions {
   const { history } = useServices();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const lastRemovedAt = useRef(-Infinity);
+  const lastMovedAt = useRef(-Infinity);
 
-  return useMemo(
-    () => ({
-      pin: (key, pinned) => void history.setPinned(key, pinned),
+  return useMemo(() => {
+    /** Pinning or deleting slides another row under the finger, where a double tap would act on it too. */
+    function isSecondTap(): boolean {
+      if (performance.now() - lastMovedAt.current < DOUBLE_TAP_MS) return true;
+      lastMovedAt.current = performance.now();
+      return false;
+    }
+
+    return {
+      pin(key, pinned) {
+        if (!isSecondTap()) void history.setPinned(key, pinned);
+      },
 
       async remove(key) {
-        // The next row slides under the finger, and a double tap would delete it too, past the reach of Undo.
-        if (performance.now() - lastRemovedAt.current < DOUBLE_TAP_MS) return;
-        lastRemovedAt.current = performance.now();
+        if (isSecondTap()) return;
         const entry = await history.remove(key);
-        if (entry)
-          toast({ text: 'Deleted', action: { label: 'Undo', onPress: () => void history.save(entry) } });
+        if (!entry) return;
+        const undo = { label: 'Undo', onPress: () => void history.save(entry) };
+        toast({ text: `Deleted “${entry.title}”`, action: undo });
       },
 
       async clear() {
         dispatch(recentSeedsCleared());
+        dispatch(forgetTagEntries());
         toast(
           (await history.clear())
             ? { text: 'History cleared' }
             : { text: 'History could not be cleared', problem: true },
         );
       },
-    }),
-    [history, dispatch, toast],
-  );
+    };
+  }, [history, dispatch, toast]);
 }
