@@ -56,7 +56,7 @@ export const selectSlots = createSelector(
 );
 
 export function selectAuditCredits(state: RootState, now: number): number {
-  return auditCredits(state.quota, localDay(now));
+  return auditCredits(state.quota, state.session.source, localDay(now));
 }
 
 export function selectSearchesLeft({ searches, settings }: RootState, now: number): number {

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { Modal } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
+import { AppState, Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/Button';
@@ -14,23 +14,35 @@ import { SEO_TIPS } from './tips';
 
 const LENGTH_SECONDS = 15;
 
+function watchAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+const isAppHidden = (): boolean => ['background', 'inactive'].includes(AppState.currentState);
+
+/** It plays only while the app is in view. */
 export function HouseReward({ onEnd }: { onEnd(outcome: RewardOutcome): void }): ReactElement {
   const insets = useSafeAreaInsets();
   const colors = usePalette();
+  const isHidden = useSyncExternalStore(watchAppState, isAppHidden);
+  const watchedMs = useRef(0);
   const [elapsed, setElapsed] = useState(0);
   const complete = useEffectEvent(() => onEnd('completed'));
   const close = (): void => onEnd('closedEarly');
 
   useEffect(() => {
+    if (isHidden) return;
     // A monotonic clock, which changing the time of day cannot hurry.
-    const start = performance.now();
+    const start = performance.now() - watchedMs.current;
     const timer = setInterval(() => {
-      const seconds = (performance.now() - start) / 1000;
+      watchedMs.current = performance.now() - start;
+      const seconds = watchedMs.current / 1000;
       if (seconds >= LENGTH_SECONDS) complete();
       else setElapsed(Math.floor(seconds));
     }, 250);
     return () => clearInterval(timer);
-  }, []);
+  }, [isHidden]);
 
   const tip = Math.floor((elapsed / LENGTH_SECONDS) * SEO_TIPS.length);
   return (

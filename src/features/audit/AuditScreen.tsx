@@ -1,49 +1,62 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
-import { useStore } from 'react-redux';
+import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { RewardOffer } from '@/components/screen/RewardOffer';
 import type { ToolScreenProps } from '@/components/tool/types';
 import { ToolScreen } from '@/components/tool/ToolScreen';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useToolField } from '@/components/tool/useToolField';
 import { useToolRun } from '@/components/tool/useToolRun';
 import { failureKindOf } from '@/domain/model/failure';
 import { channelLinkInput } from '@/domain/input/inputs';
 import type { ChannelRef } from '@/domain/input/links';
-import { FREE_AUDITS, localDay } from '@/domain/model/quota';
-import { useAppDispatch, useSelectorNow } from '@/store/hooks';
-import type { RootState } from '@/store/rootReducer';
-import { selectAuditCredits } from '@/store/selectors';
-import { auditCreditSpent } from '@/store/slices/quota';
+import { FREE_AUDITS } from '@/domain/model/quota';
+import { useAppDispatch, useAppSelector, useSelectorNow } from '@/store/hooks';
+import { selectAuditCredits, selectMyChannel } from '@/store/selectors';
 import { compactCount, counted, dotted } from '@/utils/format';
 
 import { auditChannel, findChannel } from './auditChannel';
 import { AuditResult } from './AuditResult';
+import { useAuditAllowance, useOnReward } from './credits';
+
+function MyChannel({ onPick }: { onPick(channel: string): void }): ReactElement | null {
+  const channel = useAppSelector((state) => selectMyChannel(state, state.session.source));
+  if (!channel) return null;
+  return (
+    <Button
+      kind="secondary"
+      testID="audit-my-channel"
+      label={`Audit my channel: ${channel.title}`}
+      onPress={() => onPick(channel.handle ?? channel.id)}
+    />
+  );
+}
 
 export function AuditScreen({ tool }: ToolScreenProps): ReactElement {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
   const credits = useSelectorNow(selectAuditCredits);
-  const [wasRefused, setRefused] = useState(false);
-  const run = useToolRun(auditChannel, () => dispatch(auditCreditSpent(localDay(Date.now()))));
+  const allowance = useAuditAllowance();
+  const run = useToolRun(auditChannel, allowance);
   // A /c/ name can only be tried as a handle, which may be someone else's.
   const guess = useMutation({ mutationFn: (ref: ChannelRef) => dispatch(findChannel(ref)) });
 
   const field = useToolField(channelLinkInput, (ref) => {
-    const hasCredit = selectAuditCredits(store.getState(), Date.now()) > 0;
-    setRefused(!hasCredit);
     guess.reset();
-    if (hasCredit) (ref.kind === 'custom' ? guess.mutate : run.start)(ref);
+    if (ref.kind !== 'custom') return run.start(ref);
+    run.reset();
+    if (allowance.hasAnyLeft()) guess.mutate(ref);
   });
 
   const guessState = {
     pending: guess.isPending,
     failure: guess.error ? failureKindOf(guess.error) : undefined,
+    reset: guess.reset,
   };
   // The audit that took the last credit stays on screen until another is asked for.
-  const isBlocked = credits === 0 && (wasRefused || !(run.entry || run.pending));
+  const isBlocked = credits === 0 && !(run.entry || run.pending);
+  useOnReward(isBlocked, () => field.value.trim() && field.submit());
   const { data: guessed, variables: guessedRef } = guess;
 
   return (
@@ -62,6 +75,7 @@ export function AuditScreen({ tool }: ToolScreenProps): ReactElement {
         controls={
           <Text voice="measure" testID="audit-credits">{`${counted(credits, 'audit')} left today`}</Text>
         }
+        shortcuts={<MyChannel onPick={field.submit} />}
         blocker={
           isBlocked && (
             <RewardOffer

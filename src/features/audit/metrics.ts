@@ -1,14 +1,19 @@
+import { containsPhrase, wordsOf } from '@/domain/language/words';
+import { pasteableTags } from '@/domain/metadata/tagLimit';
 import type { AuditMetric } from '@/domain/model/history';
 import type { Upload } from '@/domain/model/video';
 import { countWhere, isPresent } from '@/utils/collections';
 import { clamp, mean, sum } from '@/utils/numbers';
-import { characterCount, lowerCase, tidy } from '@/utils/text';
+import { characterCount, lowerCase } from '@/utils/text';
 import { DAY_MS } from '@/utils/time';
 
 export const FULL_ENGAGEMENT = 0.05;
 
 const LINK = /(?:https?:\/\/|www\.|\.[a-z]{2,}\/)\S*/gi;
 const HASHTAG = /#[\p{L}\p{M}\p{N}_]+/gu;
+const IDEOGRAPH = /[\u3400-\u9FFF]/;
+/** A word ends without a space in "Rome's" and "Minecraft実況". */
+const HIDDEN_WORD_BREAK = /['’\u0E00-\u0EFF\u3040-\uD7AF]/g;
 
 export type Metrics = Record<AuditMetric, number | null>;
 
@@ -20,7 +25,13 @@ export function hashtagCount({ title, description }: Pick<Upload, 'title' | 'des
 
 const within = (value: number, lowest: number, highest: number): boolean =>
   value >= lowest && value <= highest;
-const comparable = (text: string): string => lowerCase(tidy(text));
+
+/** As whole words. A lone letter or digit is no keyword, though one ideograph can be. */
+function isInTitle(tag: string, title: string): boolean {
+  const letters = wordsOf(tag).join('');
+  if (letters.length < 2 && !IDEOGRAPH.test(letters)) return false;
+  return containsPhrase(title, tag) || containsPhrase(title.replace(HIDDEN_WORD_BREAK, ' '), tag);
+}
 
 /** The metrics that are a share of uploads. */
 export const UPLOAD_TESTS = {
@@ -28,8 +39,7 @@ export const UPLOAD_TESTS = {
   descriptions: ({ description }) => characterCount(description) >= 250,
   tags: ({ tags }) => tags.length >= 5,
   hashtags: (upload) => within(hashtagCount(upload), 1, 5),
-  keywordAlignment: ({ title, tags }) =>
-    tags.map(comparable).some((tag) => tag !== '' && comparable(title).includes(tag)),
+  keywordAlignment: ({ title, tags }) => tags.flatMap(pasteableTags).some((tag) => isInTitle(tag, title)),
 } satisfies Partial<Record<AuditMetric, (upload: Upload) => boolean>>;
 
 export function gapsInDays(uploads: readonly Upload[]): number[] {

@@ -1,6 +1,9 @@
 import { NOW, upload } from '@test/builders';
 import { testApi, testApp } from '@test/testApp';
 
+import { localDay } from '@/domain/model/quota';
+import { selectAuditCredits } from '@/store/selectors';
+import { auditCreditsEarned, auditCreditSpent } from '@/store/slices/quota';
 import { DAY_MS, toIso } from '@/utils/time';
 
 import { auditChannel } from '../auditChannel';
@@ -99,3 +102,53 @@ test('an audit makes three requests and no search', async () => {
     ['channels', 'playlistItems', 'videos'],
   ]);
 });
+
+const NINTH_LOAF = { kind: 'handle', name: 'ninthloaf' };
+
+test('each audit reads the channel afresh, and leaves out what has not aired', async () => {
+  const api = await testApi();
+  const { dispatch } = await testApp({ api });
+  const before = (await dispatch(auditChannel(NINTH_LOAF))).output;
+
+  const premiere = upload({ channelId: before.channelId, kind: 'unaired', publishedAt: toIso(Date.now()) });
+  const mended = api.catalogue.videos.map((video) => ({ ...video, description: 'y'.repeat(250) }));
+  api.catalogue = { ...api.catalogue, videos: [premiere, ...mended] };
+  const after = (await dispatch(auditChannel(NINTH_LOAF))).output;
+  expect(before.metrics.descriptions).toBeLessThan(100);
+  expect([after.metrics.descriptions, after.uploadCount]).toEqual([100, Math.min(19, before.uploadCount)]);
+
+  api.intervene = () => 'drop';
+  await expect(dispatch(auditChannel(NINTH_LOAF))).rejects.toMatchObject({ kind: 'offline' });
+});
+
+test('sample audits use no real credit, and a reward outlasts adding a key', async () => {
+  const day = localDay(Date.now());
+  const credits = ({ store }) => selectAuditCredits(store.getState(), Date.now());
+  const sample = await testApp();
+  const withKey = async () => (
+    await sample.flush(),
+    testApp({ api: await testApi(), storage: sample.storage })
+  );
+
+  for (let audit = 0; audit < 3; audit++) sample.dispatch(auditCreditSpent({ source: 'sample', day }));
+  expect([credits(sample), credits(await withKey())]).toEqual([0, 3]);
+  sample.dispatch(auditCreditsEarned(day));
+  expect([credits(sample), credits(await withKey())]).toEqual([2, 5]);
+});
+
+test.each([
+  ['a', 'Bake a loaf', 0],
+  ['5', 'Top 5 loaves', 0],
+  ['art', 'How to start a party', 0],
+  ['java', 'JavaScript入門', 0],
+  ['🔥', 'Hot loaves 🔥', 0],
+  ['AI', 'Can AI bake?', 100],
+  ['c#', 'C# in one hour', 100],
+  ['creme brulee', 'Crème Brûlée, fast', 100],
+  ['rome', 'Rome’s best bread', 100],
+  ['rye, spelt', 'Baking with spelt', 100],
+  ['minecraft', 'Minecraft実況', 100],
+  ['猫', '猫と暮らす', 100],
+])('the tag %j and the title %j align %i%%', (tag, title, share) =>
+  expect(measure([upload({ title, tags: [tag] })]).keywordAlignment).toBe(share),
+);
