@@ -19,8 +19,8 @@ test.each([
 
 test('audit credits follow the local calendar day', () => {
   const spent = { auditCreditsToday: 0, auditDate: '2027-01-06', bonusSlots: 0 };
-  expect(auditCredits(spent, localDay(Date.parse('2027-01-06T23:59:00+05:30')))).toBe(0);
-  expect(auditCredits(spent, localDay(Date.parse('2027-01-07T00:00:00+05:30')))).toBe(3);
+  expect(auditCredits(spent, 'live', localDay(Date.parse('2027-01-06T23:59:00+05:30')))).toBe(0);
+  expect(auditCredits(spent, 'live', localDay(Date.parse('2027-01-07T00:00:00+05:30')))).toBe(3);
 });
 
 describe('at noon Pacific', () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { KeywordRun } from './keywordRun';
+import { StoredRun } from './storedRun';
 import { Timestamp, Video } from './video';
 
 /** Who wrote a generator's text: `modelFailed` and `templates` both mean the local templates. */
@@ -39,7 +39,7 @@ const entryOf = <Tool extends string, Output extends z.ZodType>(tool: Tool, outp
   Details.extend({ tool: z.literal(tool), output });
 
 export const HistoryEntry = z.discriminatedUnion('tool', [
-  entryOf('keywords', KeywordRun),
+  entryOf('keywords', StoredRun),
   entryOf(
     'tags',
     TagChoice.extend({

@@ -26,7 +26,8 @@ export function seedsFromUploads(uploads: readonly Video[], language: string): s
     const repeated = video.tags.filter((tag) => containsPhrase(video.title, tag));
     return usable(repeated, video).sort((a, b) => b.length - a.length)[0];
   });
-  const titled = uploads.map((video) =>
+  const untagged = uploads.filter((_video, index) => !tagged[index]);
+  const titled = untagged.map((video) =>
     usable(video.title.split(CLAUSE_BREAK), video).find((seed) => seed.includes(' ') || isUnspaced(seed)),
   );
   return uniqueBy([...tagged, ...titled].filter(isPresent), signatureOf).slice(0, SEEDS_OFFERED);
