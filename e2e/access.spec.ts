@@ -32,7 +32,7 @@ const SCREENS = [
   ['/keywords', 'options'],
   ['/keywords', 'options', 'option-region'],
   [keywordRun, 'keyword-row'],
-  [keywordRun, 'more-ideas'],
+  [keywordRun, 'more-ideas', 'idea-row'],
   ['/history', 'history-clear'],
   ['/description', 'tool-run'],
 ];

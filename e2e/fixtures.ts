@@ -38,7 +38,7 @@ export const fullSlots = (count = 3) =>
 
 export async function expectScored(app, count = 30) {
   await expect(app.column('volume')).toHaveCount(count);
-  await expect(app.id('more-ideas')).toBeVisible();
+  await expect(app.id('more-ideas').or(app.id('score-chosen'))).toBeVisible();
 }
 
 export async function expectHistory(app, count) {

@@ -39,7 +39,7 @@ test('double taps hand off, track and check once', async ({ app, api }) => {
   await app
     .id('keyword-row')
     .nth(3)
-    .dblclick({ position: { x: 100, y: 90 } });
+    .dblclick({ position: { x: 100, y: 60 } });
   await app.tap('sheet-close', 'keyword-seed');
   await tapTwice(app.id('send-to-tracker'));
   await app.id('tracker-link').fill(api.catalogue.search('home workout')[0].id);
@@ -144,7 +144,7 @@ test('Pacific midnight restores searches, and a clock set back grants no second 
 test('a pasted megabyte is refused, and markup stays text', async ({ app, api }) => {
   await app.open('/keywords');
   await app.enter('home workout '.repeat(80_000));
-  await expect(app.text('Too long: use at most 60 characters')).toBeVisible();
+  await expect(app.text('Too long: use at most 30 phrases of 60 characters')).toBeVisible();
   expect(api.log).toEqual([]);
 
   const markup = '<img src=x onerror=alert(1)> &key=1';

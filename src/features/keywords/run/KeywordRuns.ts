@@ -17,10 +17,9 @@ import { phrasesScored } from '@/store/slices/shortlist';
 import { uniqueBy } from '@/utils/collections';
 import { sum } from '@/utils/numbers';
 
-import { findIdeas, type FoundIdeas } from '../ideas/findIdeas';
-import { modelIdeas } from '../ideas/modelIdeas';
 import type { RunRequest } from '../ideas/runRequest';
 import { placingOf } from '../scoring/evidence';
+import { askModel, mineIdeas } from './ideaSources';
 import { type Job, Jobs } from './Jobs';
 import { optionsKeyOf, recentRunKey } from './recentRun';
 import * as rules from './runRules';
@@ -211,8 +210,8 @@ export class KeywordRuns {
     const { language } = entry.output.locale;
     const { phraseCount } = this.store.getState().settings;
 
-    const mining = this.mine(scorer, seed, language);
-    const model = await this.askModel(scorer, seed, language);
+    const mining = mineIdeas(scorer, seed, language);
+    const model = await askModel(this.services, scorer.signal, seed, language);
     // A model's phrases go ahead without the seed's videos, but not to a sample library that lacks the seed.
     const goesAhead = Array.isArray(model) && entry.output.mode === 'auto' && !sample;
     const mined = goesAhead ? rules.NO_IDEAS : await mining;
@@ -228,22 +227,6 @@ export class KeywordRuns {
     if (late) this.change(key, (run) => rules.withIdeas(run, [], [...late.supported, ...late.others]));
     await scoring;
     if (scorer.problem === 'offline') this.change(key, rules.withModelExcused);
-  }
-
-  /** Null if the seed's videos cannot be had. Where there are none, even its variations are not worth offering. */
-  private async mine(scorer: Scorer, seed: string, language: string): Promise<FoundIdeas | null> {
-    const videos = await scorer.firstPageVideos(seed);
-    return videos && (videos.length > 0 ? findIdeas(seed, language, videos, Date.now()) : rules.NO_IDEAS);
-  }
-
-  private async askModel(
-    { signal }: Scorer,
-    seed: string,
-    language: string,
-  ): Promise<rules.Sources['model']> {
-    const model = this.services.textModel();
-    const { cache } = this.services;
-    return model && modelIdeas({ model, cache, signal }, seed, language).catch(() => 'failed' as const);
   }
 
   private record(key: string, scope: SearchScope, outcomes: Outcome[]): void {
