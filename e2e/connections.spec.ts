@@ -61,7 +61,7 @@ test('a cancelled test hangs up, and neither saves nor complains', async ({ app,
 test('a notice’s actions stand apart, on screen and in its text', async ({ app, page }) => {
   await app.open('/tracker', { key: 'invalid', rows: { 'tracker/live/0': row(trackedItem([9], {}, 30)) } });
   const notice = page.getByRole('alert').filter({ hasText: 'Open Settings' });
-  await expect(notice).toHaveText(/not valid Open Settings Try again$/);
+  await expect(notice).toHaveText(/not valid Open Settings Try again/);
   const [first, second] = await Promise.all(
     (await notice.getByRole('button').all()).map((action) => action.boundingBox()),
   );

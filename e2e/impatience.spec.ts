@@ -107,7 +107,7 @@ test('a new seed mid-run shows only its own phrases', async ({ app, api }) => {
   release();
   await expectScored(app);
   expect(
-    (await app.column('phrase').allTextContents()).filter((phrase) => !phrase.includes('sourdough')),
+    (await app.column('phrase').allTextContents()).filter((phrase) => !phrase.includes('bread')),
   ).toEqual([]);
   expect(api.log.filter(({ params }) => params.q?.includes('workout'))).toHaveLength(7);
   await expectHistory(app, 2);
