@@ -59,6 +59,7 @@ test('a cancelled test hangs up, and neither saves nor complains', async ({ app,
 });
 
 test('a notice’s actions stand apart, on screen and in its text', async ({ app, page }) => {
+  await page.setViewportSize({ width: 600, height: 844 });
   await app.open('/tracker', { key: 'invalid', rows: { 'tracker/live/0': row(trackedItem([9], {}, 30)) } });
   const notice = page.getByRole('alert').filter({ hasText: 'Open Settings' });
   await expect(notice).toHaveText(/not valid Open Settings Try again/);

@@ -109,7 +109,7 @@ test('a new seed mid-run shows only its own phrases', async ({ app, api }) => {
   expect(
     (await app.column('phrase').allTextContents()).filter((phrase) => !phrase.includes('bread')),
   ).toEqual([]);
-  expect(api.log.filter(({ params }) => params.q?.includes('workout'))).toHaveLength(7);
+  expect(api.log.filter(({ params }) => params.q && !params.q.includes('bread'))).toHaveLength(7);
   await expectHistory(app, 2);
 });
 
