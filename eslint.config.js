@@ -104,6 +104,10 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector: ':matches(Program, ExportNamedDeclaration) > VariableDeclaration[kind="let"]',
+          message: 'Two apps would share this. Give it to an owner that createApp makes.',
+        },
         { selector: 'Literal[regex.flags=/v/]', message: hermesLacks('the v flag') },
         { selector: 'Property[key.name="notation"]', message: hermesLacks('compact numbers on iOS') },
         {

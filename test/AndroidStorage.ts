@@ -10,6 +10,7 @@ export class AndroidStorage implements KeyValueStorage {
   readonly rows = new Map<string, string>();
   bytes = 0;
   capacity = 6 * 1024 * 1024;
+  bytesRead = 0;
   writes = 0;
   /** Once this many writes are done, none takes effect, as if the app had been killed. */
   diesAfter = Infinity;
@@ -23,6 +24,7 @@ export class AndroidStorage implements KeyValueStorage {
     const value = this.rows.get(key);
     if (this.unreadable(key) || bytesOf(key, value) > MAX_READABLE_ROW)
       throw new Error('Row too big to fit into CursorWindow');
+    this.bytesRead += bytesOf(key, value);
     return value ?? null;
   }
 
@@ -48,7 +50,9 @@ export class AndroidStorage implements KeyValueStorage {
   }
 
   async getAllKeys(): Promise<string[]> {
-    return [...this.rows.keys()];
+    const keys = [...this.rows.keys()];
+    this.bytesRead += Buffer.byteLength(keys.join(''));
+    return keys;
   }
 
   keysUnder(prefix: string): string[] {

@@ -21,7 +21,15 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
   deleteItemAsync: jest.fn(),
 }));
-jest.mock('expo-sharing', () => ({ getSharedPayloads: jest.fn(() => []), clearSharedPayloads: jest.fn() }));
+jest.mock('expo-sharing', () => ({
+  getSharedPayloads: jest.fn(() => []),
+  clearSharedPayloads: jest.fn(),
+  shareAsync: jest.fn(),
+}));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, create: jest.fn(), write: jest.fn() })),
+}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },

@@ -17,7 +17,7 @@ export interface TestApp extends App {
 
 interface Options {
   /** Without one, the app runs on its sample library. */
-  api?: LoopbackApi;
+  api?: Pick<LoopbackApi, 'origin'>;
   withModel?: boolean;
   storage?: AndroidStorage;
   reward?: RewardOutcome;

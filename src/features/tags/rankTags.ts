@@ -3,12 +3,14 @@ import { indexText, shareFound, termsOf } from '@/domain/language/words';
 import { pasteableTags, tagsThatFit } from '@/domain/metadata/tagLimit';
 import type { OutputOf } from '@/domain/model/history';
 import type { Video } from '@/domain/model/video';
-import { uniqueBy } from '@/utils/collections';
+import { countWhere, uniqueBy } from '@/utils/collections';
 import { lowerCase, tidy } from '@/utils/text';
 
 export const TOP_VIDEOS = 10;
 export const FEWEST_TAGS = 15;
 const MOST_TAGS = 30;
+/** A tag that adds more words than this to the phrase is a sentence, and often a video's title. */
+const MOST_WORDS_ADDED = 4;
 
 /** Old player settings, such as "yt:cc=on", which nobody searches for. */
 const PLAYER_SETTING = /^yt:/i;
@@ -52,6 +54,12 @@ function tally(phrase: string, videos: readonly Tagged[]): [Tally, ...Tally[]] {
   return [lead, ...rest.sort((a, b) => b.channels.size - a.channels.size || b.views - a.views)];
 }
 
+/** Any other tag that one channel alone uses is likely about its video and no other. */
+function isCloseTo(phrase: string, tag: string): boolean {
+  const added = countWhere(termsOf(tag), (term) => shareFound([term], indexText(phrase)) === 0);
+  return shareFound(termsOf(phrase), indexText(tag)) > 0 && added <= MOST_WORDS_ADDED;
+}
+
 /**
  * The tags of the top ten videos, with those that are safe to paste selected. It draws on the next results, one at a
  * time, only while there are too few tags, and never pads.
@@ -71,10 +79,8 @@ export function suggestTags({ phrase, ownName = '' }: Topic, videos: readonly Ta
   let ranked = rankTop(videosUsed);
   while (ranked.length < FEWEST_TAGS && videosUsed < videos.length) ranked = rankTop(++videosUsed);
 
-  const terms = termsOf(phrase);
-  // What one channel alone uses, with no word of the phrase, is likely about that video and no other.
   const onTopic = ranked.filter(
-    ({ tag, channels }, place) => place === 0 || channels.size > 1 || shareFound(terms, indexText(tag)) > 0,
+    ({ tag, channels }, place) => place === 0 || channels.size > 1 || isCloseTo(phrase, tag),
   );
   return {
     tags: ranked.map(({ tag }) => tag),

@@ -1,11 +1,16 @@
 import { renderPhoneApp } from '@test/renderPhoneApp';
 import rows from '@test/storage/format-1.json';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { Modal, Share } from 'react-native';
 
 import { createHouseAds } from '@/features/ads/houseAds';
 
-const press = async (testID) => fireEvent.press((await screen.findAllByTestId(testID))[0]);
+async function press(testID) {
+  const [first] = await screen.findAllByTestId(testID);
+  await act(async () => fireEvent.press(first));
+}
 const heading = (name) => screen.findByRole('heading', { name });
 
 test.each([
@@ -49,6 +54,19 @@ test('a keyword run shares as sample data, and Back closes its sheet before its 
   act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
   expect(screen.queryByTestId('send-to-tags')).toBeNull();
   expect(await heading('Keyword Tool')).toBeOnTheScreen();
+});
+
+test('Export hands a CSV file to the share sheet, and says when it cannot', async () => {
+  await renderPhoneApp({ path: 'keywords', rows });
+  await press('export');
+  const file = File.mock.results[0].value;
+  expect(file.uri).toMatch(/keywords-shortlist-[\d-]+\.csv$/);
+  expect(file.write.mock.calls[0][0]).toMatch(/^\uFEFFPhrase,Opportunity.*\r\nhome workout/);
+  expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.objectContaining({ mimeType: 'text/csv' }));
+
+  shareAsync.mockRejectedValueOnce(new Error('No space'));
+  await press('export');
+  expect(await screen.findByText('The file could not be written or shared')).toBeOnTheScreen();
 });
 
 test('a crash offers a way back to Tools', async () => {

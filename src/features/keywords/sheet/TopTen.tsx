@@ -67,7 +67,7 @@ function TopVideo({ place, evidence, creator, sample }: Props & { place: Place }
               share={Math.log((monthlyViews ?? 0) / from) / Math.log(to / from)}
             />
           </View>
-          <Text voice="measure" style={styles.fill}>
+          <Text voice="measure" style={styles.facts}>
             {facts}
           </Text>
         </Row>
@@ -115,6 +115,8 @@ const styles = StyleSheet.create({
   place: { minHeight: TARGET },
   number: { minWidth: 16 },
   fill: { flex: 1 },
-  bar: { width: '30%' },
+  bar: { flex: 1, minWidth: 28 },
+  // As wide as the longest facts, so that every bar has the same length.
+  facts: { width: 186, flexShrink: 1 },
   faint: { opacity: 0.35 },
 });

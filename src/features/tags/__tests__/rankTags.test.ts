@@ -37,6 +37,14 @@ test('a tag of one channel that shares no word with the phrase is offered but no
   expect(selected).toEqual(['home workout', 'abs', 'quick workouts']);
 });
 
+test('nor is a whole sentence that one channel uses as a tag', () => {
+  const sentence = 'Workout with me in a tiny Lisbon hotel room (chaotic)';
+  expect(suggest(by('Ann', 1, sentence, 'home workout for bad knees over 50'))).toMatchObject({
+    tags: expect.arrayContaining([sentence]),
+    selected: ['home workout', 'home workout for bad knees over 50'],
+  });
+});
+
 test("ranking channels' names are left out, unless they are in the phrase or the creator's own", () => {
   const videos = [
     by('Rug and Reps', 2, 'rugandreps', 'abs'),
