@@ -61,7 +61,7 @@ test('Export hands a CSV file to the share sheet, and says when it cannot', asyn
   await press('export');
   const file = File.mock.results[0].value;
   expect(file.uri).toMatch(/keywords-shortlist-[\d-]+\.csv$/);
-  expect(file.write.mock.calls[0][0]).toMatch(/^\uFEFFPhrase,Opportunity.*\r\nhome workout/);
+  expect(file.write.mock.calls[0][0]).toMatch(/^\uFEFFPhrase,Opportunity.*\r\npilates home workout,20,Poor/);
   expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.objectContaining({ mimeType: 'text/csv' }));
 
   shareAsync.mockRejectedValueOnce(new Error('No space'));
