@@ -2,24 +2,33 @@ import { pause } from './time';
 
 const SLICE_MS = 10;
 
-/** Like `Array.map`, but lets the screen draw whenever a slice of time has gone by. */
-export type PacedMap = <Item, Result>(
-  items: readonly Item[],
-  work: (item: Item) => Result,
-) => Promise<Result[]>;
+/** Lets the screen draw whenever a slice of time has gone by. One clock runs through all its work. */
+export class Pacer {
+  private sliceBegan = Date.now();
+  private rest?: Promise<void>;
 
-/** One clock runs through every call, so several short loops cannot add up to a long stretch. */
-export function createPacedMap(): PacedMap {
-  let sliceBegan = Date.now();
-  return async (items, work) => {
-    const results = [];
+  /** Calls may overlap. */
+  async run<Result>(work: () => Result): Promise<Awaited<Result>> {
+    while (this.isSliceOver()) await (this.rest ??= this.startNextSlice());
+    return await work();
+  }
+
+  async map<Item, Result>(items: readonly Item[], work: (item: Item) => Result): Promise<Result[]> {
+    const results: Result[] = [];
     for (const item of items) {
-      if (Date.now() - sliceBegan >= SLICE_MS) {
-        await pause(0);
-        sliceBegan = Date.now();
-      }
+      if (this.isSliceOver()) await this.startNextSlice();
       results.push(work(item));
     }
     return results;
-  };
+  }
+
+  private isSliceOver(): boolean {
+    return Date.now() - this.sliceBegan >= SLICE_MS;
+  }
+
+  private async startNextSlice(): Promise<void> {
+    await pause(0);
+    this.sliceBegan = Date.now();
+    this.rest = undefined;
+  }
 }

@@ -2,7 +2,7 @@ import { Failure, type FailureKind } from '@/domain/model/failure';
 import type { Upload } from '@/domain/model/video';
 import { isPresent } from '@/utils/collections';
 import { once } from '@/utils/once';
-import { toIso } from '@/utils/time';
+import { pause, toIso } from '@/utils/time';
 
 import { type Catalogue, createSampleLibrary } from './sampleLibrary';
 import { SAMPLE_TOPICS } from './sampleTopics';
@@ -29,10 +29,17 @@ export function latestUploads({ videos }: Catalogue, channelId: string): Upload[
 /** The stand-in for YouTube, and what the app runs on without a key. It answers at once and caches nothing. */
 export function createSampleVideoData(): SampleVideoData {
   let failure: FailureKind | null = null;
+  let isWarm = false;
   const library = once(() => createSampleLibrary(Date.now()));
 
   async function answer<T>(find: (catalogue: Catalogue) => T | undefined): Promise<T> {
     if (failure && failure !== 'videoNotFound') throw new Failure(failure);
+    if (!isWarm) {
+      // Inventing the library and indexing it each take a slice of time.
+      library();
+      await pause(0);
+      isWarm = true;
+    }
     const found = find(library());
     // "Not found" would be a claim about YouTube, which the library cannot make.
     if (found === undefined) throw new Failure('notInSample');

@@ -1,5 +1,5 @@
 import type { Video } from '@/domain/model/video';
-import type { PacedMap } from '@/utils/pacer';
+import type { Pacer } from '@/utils/pacer';
 
 import { createClauseReader, type Word } from './clauses';
 import { signatureFrom } from './signature';
@@ -24,7 +24,7 @@ const TAG_VOTES = 2;
 export async function gatherCandidates(
   seed: string,
   videos: readonly Video[],
-  pacedMap: PacedMap,
+  pacer: Pacer,
 ): Promise<Candidate[]> {
   const [clausesOf, stretchesOf] = [createClauseReader(seed), createStretchFinder(seed)];
   const bySignature = new Map<string, Candidate>();
@@ -66,7 +66,7 @@ export async function gatherCandidates(
     }
   }
 
-  await pacedMap(videos, ({ title, tags, channelId }) => {
+  await pacer.map(videos, ({ title, tags, channelId }) => {
     read(title, 'titles', channelId);
     for (const tag of tags) read(tag, 'tags', channelId);
   });

@@ -2,7 +2,7 @@ import { termsOf } from '@/domain/language/words';
 import type { Idea } from '@/domain/model/keywordRun';
 import type { Video } from '@/domain/model/video';
 import { uniqueBy } from '@/utils/collections';
-import { createPacedMap } from '@/utils/pacer';
+import { Pacer } from '@/utils/pacer';
 
 import { gradeVariations } from './gradeVariations';
 import { mineIdeas } from './mineIdeas';
@@ -49,12 +49,12 @@ async function varyShortForm(
 async function withoutRepeats(
   seed: string,
   all: readonly GradedIdea[],
-  { pacedMap }: Mining,
+  { pacer }: Mining,
 ): Promise<GradedIdea[]> {
   const gistOf = createGist(seed);
   const lettersOf = (phrase: string): string => phrase.replace(/[ '-]/g, '');
   const ordered = [...all].sort((a, b) => Number(b.isSupported) - Number(a.isSupported));
-  const keyed = await pacedMap(ordered, (graded) => ({
+  const keyed = await pacer.map(ordered, (graded) => ({
     ...graded,
     gist: gistOf(graded.idea.phrase),
     letters: lettersOf(graded.idea.phrase),
@@ -85,8 +85,8 @@ export async function findIdeas(
   videos: readonly Video[],
   now: number,
 ): Promise<FoundIdeas> {
-  const pacedMap = createPacedMap();
-  const mining = { videos: await pacedMap(videos, indexVideo), year: new Date(now).getFullYear(), pacedMap };
+  const pacer = new Pacer();
+  const mining = { videos: await pacer.map(videos, indexVideo), year: new Date(now).getFullYear(), pacer };
   const mined = await mineIdeas(seed, mining);
   const variations = await gradeVariations(seed, language, mining);
   const shortVariations = await varyShortForm(seed, language, [...mined, ...variations], mining);

@@ -20,10 +20,10 @@ function graded(phrase: string, usage: Usage): GradedIdea {
 export async function gradeVariations(
   subject: string,
   language: string,
-  { videos, year, pacedMap }: Mining,
+  { videos, year, pacer }: Mining,
 ): Promise<GradedIdea[]> {
   const terms = termsOf(subject);
-  const mentions = await pacedMap(videos, (video) =>
+  const mentions = await pacer.map(videos, (video) =>
     PLACES.some((place) => shareFound(terms, video[place]) > 0),
   );
   const onSubject = videos.filter((_, index) => mentions[index]);
@@ -34,11 +34,11 @@ export async function gradeVariations(
       .filter((word) => !ownWords.includes(word))
       .join(' ');
 
-  const common = await pacedMap(variationsOf(subject, language), (phrase) =>
+  const common = await pacer.map(variationsOf(subject, language), (phrase) =>
     graded(phrase, usageOf(addedBy(phrase), onSubject)),
   );
   // Tags name every kind of video in hope, so only titles can show that a niche one fits.
-  const niche = await pacedMap(nicheVariationsOf(subject, year), (phrase) =>
+  const niche = await pacer.map(nicheVariationsOf(subject, year), (phrase) =>
     graded(phrase, titleUsageOf(addedBy(phrase), onSubject)),
   );
   return [...common, ...niche.filter(({ isSupported }) => isSupported)].sort(

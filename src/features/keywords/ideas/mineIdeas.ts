@@ -41,11 +41,11 @@ function rarestUseOf(candidate: Candidate, videos: readonly IndexedVideo[]): num
 }
 
 /** Phrases about the seed from videos' titles and tags, the strongest first. */
-export async function mineIdeas(seed: string, { videos, year, pacedMap }: Mining): Promise<GradedIdea[]> {
+export async function mineIdeas(seed: string, { videos, year, pacer }: Mining): Promise<GradedIdea[]> {
   const sources = videos.map(({ video }) => video);
-  const candidates = await gatherCandidates(seed, sources, pacedMap);
+  const candidates = await gatherCandidates(seed, sources, pacer);
   const gradeOf = createGrader(seed, videos, year);
-  const graded = await pacedMap(candidates, (candidate): Graded | null => {
+  const graded = await pacer.map(candidates, (candidate): Graded | null => {
     const grade = gradeOf(candidate);
     return (
       grade && {
@@ -59,7 +59,7 @@ export async function mineIdeas(seed: string, { videos, year, pacedMap }: Mining
   const strongest = graded.filter(isPresent).sort(byStrength).slice(0, MOST_CHECKED);
 
   const namesChannel = createNameCheck(seed, sources);
-  const checked = await pacedMap(strongest, (found) => {
+  const checked = await pacer.map(strongest, (found) => {
     if (characterCount(found.phrase) > MAX_SEED_LENGTH) return null;
     if (isFragment(found, strongest) || namesChannel(found.phrase, found.writers)) return null;
     return { ...found, rarestUse: rarestUseOf(found, videos) };

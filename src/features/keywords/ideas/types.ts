@@ -1,5 +1,5 @@
 import type { Idea } from '@/domain/model/keywordRun';
-import type { PacedMap } from '@/utils/pacer';
+import type { Pacer } from '@/utils/pacer';
 
 import type { IndexedVideo } from './usage';
 
@@ -7,7 +7,7 @@ import type { IndexedVideo } from './usage';
 export interface Mining {
   videos: readonly IndexedVideo[];
   year: number;
-  pacedMap: PacedMap;
+  pacer: Pacer;
 }
 
 export interface GradedIdea {

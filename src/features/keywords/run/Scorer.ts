@@ -6,11 +6,15 @@ import type { SearchLocale, SearchPage, Video } from '@/domain/model/video';
 import { MAX_SEARCHES_IN_FLIGHT } from '@/services/videoData/liveVideoData';
 import { PAGE_SIZE, type VideoData } from '@/services/videoData/types';
 import { isPresent } from '@/utils/collections';
+import { Pacer } from '@/utils/pacer';
 
 import { evidenceFrom, placingOf, TOP_PLACES, topHits } from '../scoring/evidence';
 
 /** Five phrases' top tens fill one request for videos and one for channels. */
 const FULL_BATCH = PAGE_SIZE / TOP_PLACES;
+const REQUESTS_IN_A_BATCH = 2;
+/** A look-up that went ahead of this many last searches would add a round trip. */
+const LAST_SEARCHES = 2 * FULL_BATCH;
 /** So that one search that hangs does not hold back those that have answered. */
 const LONGEST_LULL_MS = 2000;
 
@@ -37,11 +41,13 @@ export class Scorer {
   private readonly controller = new AbortController();
   readonly signal = this.controller.signal;
   private readonly inTurn = pLimit(MAX_SEARCHES_IN_FLIGHT);
+  private readonly pacer = new Pacer();
   private readonly searches = new Map<string, Promise<SearchPage | FailureKind>>();
   private failuresInARow = 0;
   private unanswered = 0;
   private readonly answered: { phrase: string; page: SearchPage }[] = [];
   private readonly batches: Promise<void>[] = [];
+  private awaitsFirstBatch = false;
   private lull?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly options: Options) {
@@ -52,6 +58,7 @@ export class Scorer {
   async score(phrases: readonly string[]): Promise<void> {
     phrases.forEach((phrase) => this.waiting.add(phrase));
     this.unanswered += phrases.length;
+    this.awaitsFirstBatch = true;
     await Promise.all(phrases.map((phrase) => this.searchAndQueue(phrase)));
     await Promise.all(this.batches);
   }
@@ -61,7 +68,8 @@ export class Scorer {
     const page = await this.search(phrase);
     if (typeof page === 'string') return null;
     try {
-      return (await this.options.data.videos(page.hits.map(({ videoId }) => videoId))).filter(isPresent);
+      const videos = await this.options.data.videos(page.hits.map(({ videoId }) => videoId));
+      return await this.pacer.run(() => videos.filter(isPresent));
     } catch (error) {
       this.note(error);
       return null;
@@ -80,10 +88,12 @@ export class Scorer {
     const { data, locale } = this.options;
     const search =
       this.searches.get(phrase) ??
-      data.freePage({ phrase, locale }).then(
-        (page) => page ?? this.inTurn(() => this.pay(phrase)),
-        (error) => this.note(error),
-      );
+      this.pacer
+        .run(() => data.freePage({ phrase, locale }))
+        .then(
+          (page) => page ?? this.inTurn(() => this.pay(phrase)),
+          (error) => this.note(error),
+        );
     this.searches.set(phrase, search);
     return search;
   }
@@ -94,7 +104,7 @@ export class Scorer {
     try {
       const page = await data.search({ phrase, locale }, { searchesToKeep, signal: this.signal });
       this.failuresInARow = 0;
-      this.inTurn.concurrency = MAX_SEARCHES_IN_FLIGHT;
+      this.shareConnections();
       return page;
     } catch (error) {
       this.failuresInARow++;
@@ -109,16 +119,29 @@ export class Scorer {
 
     clearTimeout(this.lull);
     this.unanswered--;
-    // Near the end, a look-up would take a connection from the last searches and add a round trip.
-    const isFull = this.answered.length >= FULL_BATCH && this.unanswered >= FULL_BATCH;
-    if (isFull || this.unanswered === 0) this.sendBatch();
+    const wouldDelayEnd = this.inTurn.pendingCount > 0 && this.unanswered <= LAST_SEARCHES;
+    const isFull = this.answered.length % FULL_BATCH === 0;
+    if ((isFull && !wouldDelayEnd) || this.unanswered === 0) this.sendBatch();
     else this.lull = setTimeout(() => this.sendBatch(), LONGEST_LULL_MS);
   }
 
   /** Look-ups that start in the same moment share their requests. */
   private sendBatch(): void {
     const lookUps = this.answered.splice(0).map(({ phrase, page }) => this.lookUp(phrase, page));
-    if (lookUps.length > 0) this.batches.push(Promise.all(lookUps).then((outcomes) => this.report(outcomes)));
+    if (lookUps.length === 0) return;
+    this.batches.push(
+      Promise.all(lookUps).then((outcomes) => {
+        this.awaitsFirstBatch = false;
+        this.shareConnections();
+        return this.pacer.run(() => this.report(outcomes));
+      }),
+    );
+  }
+
+  /** A device makes only a few requests at once, so searches leave room for the look-ups behind the first scores. */
+  private shareConnections(): void {
+    const leavesRoom = this.awaitsFirstBatch && this.unanswered > LAST_SEARCHES + FULL_BATCH;
+    this.inTurn.concurrency = MAX_SEARCHES_IN_FLIGHT - (leavesRoom ? REQUESTS_IN_A_BATCH : 0);
   }
 
   private async lookUp(phrase: string, page: SearchPage): Promise<Outcome> {
@@ -131,7 +154,9 @@ export class Scorer {
     if (videos.status === 'rejected') return { phrase, evidence: null, problem: this.note(videos.reason) };
     // Without channel sizes the row still gets the spec's figures, and stays on the list to be completed.
     const isComplete = sizes.status === 'fulfilled';
-    const evidence = evidenceFrom(phrase, page, videos.value, isComplete ? sizes.value : []);
+    const evidence = await this.pacer.run(() =>
+      evidenceFrom(phrase, page, videos.value, isComplete ? sizes.value : []),
+    );
     return {
       phrase,
       evidence: { ...evidence, mine: placingOf(myChannelId, page) },
