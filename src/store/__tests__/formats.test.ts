@@ -1,8 +1,10 @@
 // Each dump is what a released app wrote, and is never edited.
 import { AndroidStorage } from '@test/AndroidStorage';
 import format1 from '@test/storage/format-1.json';
+import format2 from '@test/storage/format-2.json';
 import { testApp } from '@test/testApp';
 
+import { pack } from '@/domain/model/storedRun';
 import { scoresOf } from '@/features/keywords/scoring/assessment';
 
 import { restoreShortlist } from '../persistence';
@@ -47,6 +49,17 @@ test('storage format 1 opens whole', async () => {
   expect(contents).toMatchObject(
     JSON.parse(JSON.stringify(Object.fromEntries(stored), withoutRetiredFields)),
   );
+  expect(new Set(Object.values(contents).flatMap(({ tool }) => tool ?? [])).size).toBe(7);
+});
+
+test('storage format 2 opens whole', async () => {
+  const { contents } = await open(new AndroidStorage(Object.entries(format2)));
+  for (const [key, text] of Object.entries(format2).filter(([key]) => !/^(heading|tagEntry)\//.test(key))) {
+    const read = contents[key];
+    expect(read.tool === 'keywords' ? { ...read, output: pack(read.output) } : read).toEqual(
+      JSON.parse(text).data,
+    );
+  }
   expect(new Set(Object.values(contents).flatMap(({ tool }) => tool ?? [])).size).toBe(7);
 });
 
