@@ -37,13 +37,13 @@ for (const field of ['time', 'name']) {
     await app.open('/description?q=bread');
     await app.button('Add chapter').click();
     await page.evaluate(() =>
-      navigator.clipboard.writeText('0:00 Intro\r\n1:05 - Mixing\r\n\r\n(12:40) Baking'),
+      navigator.clipboard.writeText('0:00 Intro\r\n1:05 - My 5:30 AM mix, step 1.\r\n\r\n(12:40) Baking'),
     );
     await chapter(page, 1, field).click();
     await page.keyboard.press('ControlOrMeta+V');
     await expect(chapter(page, 3, 'name')).toHaveValue('Baking');
     await app.tap('tool-run', 'copy');
-    expect(await app.clipboard()).toContain('\n\n0:00 Intro\n1:05 Mixing\n12:40 Baking\n\n');
+    expect(await app.clipboard()).toContain('\n\n0:00 Intro\n1:05 My 5:30 AM mix, step 1.\n12:40 Baking\n\n');
   });
 }
 

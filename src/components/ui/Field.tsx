@@ -62,7 +62,10 @@ export function Field({
               setFocused(false);
               input.onBlur?.(event);
             }}
-            style={[styles.input, input.multiline && (icon ? styles.growing : styles.multiline)]}
+            style={[
+              styles.input,
+              input.multiline && (input.blurOnSubmit ? styles.growing : styles.multiline),
+            ]}
           />
           {icon && input.value !== '' && (
             <IconButton icon="close" label="Clear text" onPress={() => input.onChangeText('')} />

@@ -8,6 +8,7 @@ const WORD = /(?:[@#]|(?<!\S)\.)?[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}_]|(?:\.'?|')(?=
 const SMALL_WORD = /^(?:a|an|the|and|or|but|of|in|on|at|to|for|from|with|by|as|vs)$/i;
 /** "RTX", "EC2", "ASP.NET" and "VII" are not Caps Lock. */
 const CODE_NAME = /^[B-DF-HJ-NP-TV-XZ]+$|^[IVX]+$|[\d.]/;
+const NAMED_BY_LETTER = /\b(?:vitamin|hepatitis|series?) $/i;
 const DOTTED_INITIALS = /^[a-z](?:\.[a-z])+$/;
 
 /** Common names that one leading capital would misspell. */
@@ -44,7 +45,14 @@ export function inTitleCase(text: string, language = 'en'): string {
     const touchesAmpersand = before.endsWith('&') || after.startsWith('&');
     if (touchesAmpersand && typed.length <= 2) return typed.toUpperCase();
     const isMidPhrase = /[\p{L}\p{N},+#%'][ -]$/u.test(before) && /^\.?[ -][^|(–—-]/.test(after);
-    if (isMidPhrase && SMALL_WORD.test(typed) && (isAllCapitals || typed !== typed.toUpperCase()))
+    const isLetterA =
+      /^a$/i.test(typed) && (NAMED_BY_LETTER.test(before) || SMALL_WORD.test(after.split(' ')[1] ?? ''));
+    if (
+      isMidPhrase &&
+      !isLetterA &&
+      SMALL_WORD.test(typed) &&
+      (isAllCapitals || typed !== typed.toUpperCase())
+    )
       return typed.toLowerCase();
     const word = isAllCapitals && !CODE_NAME.test(typed) ? lowerCase(typed, language) : typed;
     return asName(typed, language) ?? (word === word.toLowerCase() ? capitalize(word, language) : word);
@@ -55,20 +63,28 @@ function withoutLooseEnd(text: string): string {
   return text.replace(/[\s,:;|/、，،–—-]+$/, '');
 }
 
-/** A topic as it stands apart in a title or a hook. Only an abbreviation, such as "U.S.", keeps a last dot. */
+/** Only an abbreviation, such as "U.S.", keeps it. */
+function withoutLastDot(text: string): string {
+  return text.replace(/(?<!\.\p{L}?)\.$/u, '');
+}
+
+/** A topic as it stands apart in a title or a hook. */
 export function asHeading(topic: string, language: string): string {
-  return withoutLooseEnd(inTitleCase(topic, language)).replace(/(?<!\.\p{L}?)\.$/u, '');
+  return withoutLastDot(withoutLooseEnd(inTitleCase(topic, language)));
 }
 
 /** Puts a heading in the place of "_". A colon after it gives way to the heading's own punctuation. */
 export function framed(frame: string, heading: string): string {
   const colon = /(?:[?!…。؟]|\.\.)$/.test(heading) ? '' : /:(?!\d)/.test(heading) ? ' –' : ':';
-  return frame.replace(/_(:?)/, (_, hasColon) => heading + (hasColon ? colon : ''));
+  return frame.replace(/_(:?)/, (_, hasColon) => withoutLastDot(heading) + (hasColon ? colon : ''));
 }
 
 const OPENS_PHRASE =
   listOf(`for, with, without, in, on, at, from, using, while, when, because, before, after, during, but,
   even, until, that, which, para, avec, für, ohne, для, без`);
+
+/** What follows one limits it: "never drink water" is not "never drink water while running". */
+const NEGATION = String.raw`(?:\b(?:never|not|no|stop|avoid|quit|dont|nunca|jamais|nie|nicht)|n't)\b`;
 
 /** Where a text can end, the surest first: after a sentence, at other punctuation, or before a further phrase. */
 const BREAKS = [
@@ -76,7 +92,7 @@ const BREAKS = [
   /[:;]\s|\s[|/•–—-]+\s|[|([【]|(?<=】)| #(?=\p{L})/gu,
   /[,،]\s|、|(?<=[\u3040-\u9FFF]) /g,
   // Not within the first three words, which may be a name: "Attack on Titan".
-  new RegExp(` (?<=(?:\\S+ ){3})(?=(?:${OPENS_PHRASE.join('|')}) )`, 'gi'),
+  new RegExp(` (?<=(?:\\S+ ){3})(?<!${NEGATION}.*)(?=(?:${OPENS_PHRASE.join('|')}) )`, 'gi'),
 ];
 
 function isWhole(text: string): boolean {
@@ -96,5 +112,9 @@ export function shortened(text: string, longest: number): string {
         .at(-1) ?? '',
   );
   // A break is passed over when it leaves little more than a label, such as "Live".
-  return openings.find((opening) => opening.length >= room / 5) ?? '';
+  return (
+    openings.find((opening) => opening.length >= room / 5) ??
+    openings.find((opening) => opening.includes(' ')) ??
+    ''
+  );
 }

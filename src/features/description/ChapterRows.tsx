@@ -32,6 +32,10 @@ export function ChapterRows({
 
   const propsOf = (row: number, field: keyof ChapterRow): Omit<FieldProps, 'label'> => ({
     hideLabel: true,
+    // A one-line field would turn a pasted list's line ends into spaces.
+    multiline: true,
+    blurOnSubmit: true,
+    numberOfLines: 1,
     value: rows[row]?.[field] ?? '',
     onChangeText: (text) => change(row, field, text),
     // Only an outline: the message is too long for either narrow field, so it goes under the whole row.

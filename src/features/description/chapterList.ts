@@ -27,7 +27,7 @@ function fromLines(lines: readonly string[]): ChapterRow[] {
   });
 }
 
-/** A one-line field turns pasted line breaks into spaces, which leaves only the times to split by. */
+/** A list that has lost its line ends has only its times to split by. */
 function fromOneLine(text: string): ChapterRow[] {
   const parts = text.split(TIME_MARK);
   const times = parts.filter((_, place) => place % 2 === 1);

@@ -17,7 +17,7 @@ import { tidy } from '@/utils/text';
 const ANY_VIDEO_ID = '00000000000';
 
 /** "key=", "API key:", a setting's name or an address up to its `?key=`. A key can itself end in "=". */
-const KEY_LABEL = /^.*?(?:key|token|secret|authorization)["']? ?[:=](?!=|$) ?/i;
+const KEY_LABEL = /^.*?(?: ?(?:key|token|secret|authorization))+(?: is)?(?:["']? ?[:=](?!=|$) ?| )/i;
 
 /** Keys are pasted with labels, quotes and line ends around them, and hold no spaces themselves. */
 function bareKey(pasted: string): string {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { Failure } from '@/domain/model/failure';
+import { scopedKey } from '@/domain/model/keywordRun';
 import { type TrackedItem, withCheck } from '@/domain/model/tracking';
 import type { AppThunk } from '@/store/services';
 import { vacantSlots } from '@/store/persistence';
@@ -21,11 +22,7 @@ export function trackVideo(request: TrackRequest): AppThunk<Promise<TrackedItem 
     trackerQueue(async () => {
       const { videoId, keyword, source, locale } = request;
       const isSame = (item: TrackedItem): boolean =>
-        item.source === source &&
-        item.videoId === videoId &&
-        item.keyword === keyword &&
-        item.locale.region === locale.region &&
-        item.locale.language === locale.language;
+        item.videoId === videoId && scopedKey(item, item.keyword) === scopedKey({ source, locale }, keyword);
       if (selectTrackedItems(getState()).some(isSame)) return 'duplicate';
       const { used, available } = selectSlots(getState());
       const [slot] = await vacantSlots(rows, source);

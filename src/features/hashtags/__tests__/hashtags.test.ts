@@ -53,6 +53,11 @@ test.each([
   );
 });
 
+test.each([
+  'never drink water while eating spicy food according to nutrition scientists',
+  "don't water your plants before reading the advice on the label very carefully",
+])('%j is not cut to a different warning', (topic) => expect(groupsFor(topic).join()).not.toContain('water'));
+
 test.each(['#yoga,#fit,#calm', '#yoga#fit #calm', 'yoga, fit\ncalm'])(
   'the model’s item %j is three hashtags',
   (item) => expect(groupsFor('stretching', [[item]])[0].slice(1, 4)).toEqual(['#yoga', '#fit', '#calm']),

@@ -65,6 +65,8 @@ test.each([
   ['why do cats purr?', 'Why Do Cats Purr?'],
   ['zelda: the wind waker', 'Zelda: The Wind Waker –'],
   ['life in the u.s.', 'Life in the U.S.:'],
+  ['vitamin a benefits', 'Vitamin A Benefits:'],
+  ['plan a vs plan b', 'Plan A vs Plan B:'],
   ['my garden.', 'My Garden:'],
   ['my garden -', 'My Garden:'],
 ])('%j opens a title as %j', (topic, heading) =>
@@ -89,6 +91,19 @@ test('a topic too long for any template leads whole, and is otherwise cut where 
     for (const title of rest) expect(title).toMatch(/Complete Outdoor Kitchen( on .* Budget)?(:| \(|$)/);
   }
 });
+
+test.each([
+  [
+    'I quit my job and moved to Japan. Here is what my first month there was really like for me',
+    'I Quit My Job and Moved to Japan:',
+  ],
+  [
+    'Doctor Who: The War Between The Land And The Sea New Teaser Reveals Many Old References And More',
+    'Doctor Who:',
+  ],
+])('%j is cut to %j', (topic, opening) =>
+  expect(titlesFor(topic, 'Curious').map((title) => title.slice(0, opening.length))).toContain(opening),
+);
 
 test('tones share no title, and none has a year', () => {
   const all = everyTone('home workout');
