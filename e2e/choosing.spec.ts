@@ -22,6 +22,11 @@ test('three ticked ideas cost three searches', async ({ app, api }) => {
   await app.tap('score-chosen');
   await expectScored(app, 3);
   await expect(app.id('idea-row')).toHaveCount(offered - 3);
+  await expect(app.text(/^The arrow chooses for you · up to \d+ searches/)).toBeVisible();
+
+  await app.id('tool-input').clear();
+  await app.tap('recent-seed');
+  await expectScored(app, 3);
   expect(api.count('search')).toBe(4);
 });
 

@@ -32,6 +32,15 @@ test('six whole rows fit a scrolled screen', async ({ app }) => {
   for (const place of [2, 7]) await expect(app.id('keyword-row').nth(place)).toBeInViewport({ ratio: 0.99 });
 });
 
+test('“How is this scored?” comes into view, and arrives at the row’s score', async ({ app }) => {
+  await runSeed(app);
+  const score = await app.column('opportunity').first().innerText();
+  await app.tap('keyword-row');
+  await app.button('How is this scored?').click();
+  await expect(app.text(new RegExp(`^Opportunity is .* ${score}\\.$`))).toBeInViewport({ ratio: 1 });
+  await expect(app.id('send-to-tags')).toBeInViewport();
+});
+
 test('making Shorts re-ranks with no request', async ({ app, api, page }) => {
   await runSeed(app);
   const held = app.id('keyword-row').filter({ hasText: 'Shorts hold' });

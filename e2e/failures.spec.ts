@@ -88,6 +88,25 @@ test('Stop starts no further search', async ({ app, api }) => {
   await expectResume(app, api, 22);
 });
 
+test('on a slow device, a resumed run shows Stop while it still has searches to save', async ({
+  app,
+  api,
+  page,
+}) => {
+  api.intervene = afterSearches(api, 1, () => REFUSALS.badKey);
+  await start(app, api);
+  await expect(app.id('resume')).toBeVisible();
+  Object.assign(api, { intervene: () => undefined, latencyMs: 200 });
+  const device = await page.context().newCDPSession(page);
+  await device.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  // Tapped from inside the page, in the frame in which it appears.
+  await page.evaluate(`new MutationObserver(() => document.querySelector('[data-testid=stop]')?.click())
+    .observe(document.body, { childList: true, subtree: true })`);
+  await app.tap('resume');
+  await expect(app.text('The run was stopped')).toBeVisible();
+  expect(api.count('search')).toBeLessThan(30);
+});
+
 test('a run stopped before it has phrases shows no count of them', async ({ app, api }) => {
   api.intervene = ({ method }) => (method === 'model' ? never() : undefined);
   await start(app, api);

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { Animated, KeyboardAvoidingView, Pressable, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, GAP, GUTTER, PINNED_TEXT, RADIUS } from '@/theme/measures';
@@ -20,11 +20,21 @@ interface Props {
   trailing?: ReactNode;
   /** Stays in reach while the rest scrolls. */
   footer?: ReactNode;
+  bodyRef?: Ref<ScrollView>;
   onClose(): void;
   children?: ReactNode;
 }
 
-function Panel({ title, subtitle, leading, trailing, footer, onClose, children }: Props): ReactElement {
+function Panel({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  footer,
+  bodyRef,
+  onClose,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [offset, handleProps] = useSheetSlide(onClose);
@@ -48,7 +58,11 @@ function Panel({ title, subtitle, leading, trailing, footer, onClose, children }
             <IconButton icon="close" label="Close" testID="sheet-close" onPress={onClose} />
           </Row>
         </View>
-        {children && <Page style={styles.body}>{children}</Page>}
+        {children && (
+          <Page ref={bodyRef} style={styles.body}>
+            {children}
+          </Page>
+        )}
         {footer && (
           <Pinned
             gap={2}

@@ -14,6 +14,9 @@ test.each([
   '1. yoga mat\n2) chair yoga',
   '7.yoga mat, (8) chair yoga',
   'a) yoga mat\nb) chair yoga',
+  'A. yoga mat\nB. chair yoga',
+  '1. **yoga mat**\n2. **chair yoga**',
+  'yoga mat\t1,200\t0.45\t$1.10\nchair yoga\t8.8K\t30%',
   '1 - yoga mat\n2 - chair yoga',
   '#1 yoga mat\n#2 chair yoga',
   '1\tyoga mat\n2\tchair yoga',
@@ -27,6 +30,8 @@ test.each([
   ['10 minute abs', '3d printing', '1.21 update', '5 - minute yoga'],
   ['1 minute abs', '2 minute abs', '3 minute plank'],
   ['1 week diet', '2 day fast'],
+  ['j. cole', 't. rex'],
+  ['roth ira', '50', '401k'],
   ['ps5', '4k tv', 'iphone 17', '2048', '100 days'],
   ['.net 8', '+size fashion', '=sum formula', '@home gym', 'c++'],
 ])('%j and its neighbours stay whole', (...items) => {

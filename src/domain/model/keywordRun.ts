@@ -69,7 +69,7 @@ export type ShortlistItem = z.infer<typeof ShortlistItem>;
 export const RecentSeed = SearchScope.extend({
   /** For a list, its phrases. */
   seed: z.string(),
-  isList: z.boolean(),
+  mode: KeywordRun.shape.mode,
   entryKey: z.string(),
   ranAt: Timestamp,
   /** With another phrase count or model, the same seed is a new run. */

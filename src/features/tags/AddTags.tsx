@@ -21,7 +21,7 @@ export function AddTags({ onAdd }: { onAdd(tags: string[]): void }): ReactElemen
     onAdd(tags);
     setTyped({ value: '' });
     setOpen(false);
-    toast({ text: `${counted(tags.length, 'tag')} added` });
+    toast({ text: `${counted(tags.length, 'tag')} selected` });
   }
 
   return (

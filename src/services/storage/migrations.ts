@@ -31,7 +31,7 @@ const FROM_FORMAT_1: Record<string, z.ZodType | undefined> = {
   recentSeeds: z.array(
     z
       .looseObject({ recipe: z.string() })
-      .transform((recent) => ({ ...recent, optionsKey: recent.recipe, isList: false })),
+      .transform((recent) => ({ ...recent, optionsKey: recent.recipe, mode: 'auto' })),
   ),
   shortlist: z.looseObject({ row: Format1Row }),
   history: z.looseObject({ tool: z.literal('keywords'), output: Format1Run }),

@@ -189,3 +189,10 @@ test.each([
     isOffTopic ? { opportunity: 0, verdict: 'The results are about something else' } : assess(small(10)),
   );
 });
+
+test('a channel that holds most places is described by all its videos, not its best', () => {
+  const rest = small(9, { channelId: 'one', views: 40_000 });
+  expect(assess([{ ...rest[0], views: 900_000 }, ...rest]).verdict).toBe(
+    '1 small channel holds 10 places, with about 40K views a month',
+  );
+});

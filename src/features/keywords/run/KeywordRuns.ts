@@ -66,7 +66,7 @@ export class KeywordRuns {
     if (!recent) history.draft(entry);
     this.change(key, (run) => rules.inMode(run, request.mode));
 
-    const ran = { seed: entry.input, entryKey: key, ranAt: entry.createdAt, isList: request.mode === 'list' };
+    const ran = { seed: entry.input, entryKey: key, ranAt: entry.createdAt, mode: request.mode };
     const optionsKey = optionsKeyOf(request, this.store.getState(), this.services);
     this.store.dispatch(seedRun({ ...this.scope(), ...ran, optionsKey }));
     this.resume(key, rules.goalOf(request));

@@ -35,7 +35,13 @@ function aboutRoom({ aired, creator }: Findings, openings: readonly Place[]): st
       ? ['small channel', 'small channels']
       : ['channel in reach', 'channels in reach'];
   const others = openings.filter(({ standing }) => standing !== 'mine');
-  const views = viewsInWords(medianMonthlyViews(others.length > 0 ? others : openings));
+  const named = (others.length > 0 ? others : openings).map(({ video }) => video.channelId);
+  const theirs = aired.filter(
+    ({ video, standing }) => standing !== 'otherFormat' && named.includes(video.channelId),
+  );
+  const views = viewsInWords(medianMonthlyViews(theirs));
+  if (others.length === 1 && theirs.length > aired.length / 2)
+    return `1 ${one} holds ${theirs.length} places, with ${views}`;
   if (others.length > 0) {
     const who = counted(others.length, one, many);
     const verb = others.length === 1 ? 'ranks' : 'rank';

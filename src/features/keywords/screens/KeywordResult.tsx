@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { FailureMessage } from '@/components/screen/failures';
 import type { ResultProps } from '@/components/tool/types';
@@ -21,8 +22,9 @@ export function KeywordResult({ entry, alternatives }: Props): ReactElement {
   const runs = useRuns();
   const state = useRunState(entryKey(entry));
   const [openKey, setOpenKey] = useState<string>();
-  // Deferred, so that drawing thirty rows never holds up the next request.
-  const shown = useDeferredValue(useMemo(() => ({ entry, state }), [entry, state]));
+  // A tick late, so that requests leave before thirty rows are drawn. A deferred render could wait out the whole run.
+  const latest = useMemo(() => ({ entry, state }), [entry, state]);
+  const [shown] = useDebounce(latest, 0);
   const { rows, source, locale } = entry.output;
 
   if (rows.some(({ origin, problem }) => origin === 'seed' && problem === 'notInSample')) {

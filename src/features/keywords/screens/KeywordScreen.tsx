@@ -9,10 +9,11 @@ import { useToolField } from '@/components/tool/useToolField';
 import { IconButton, TextButton } from '@/components/ui/Button';
 import { Page, Pinned, Row } from '@/components/ui/layout';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { Text } from '@/components/ui/Text';
 import { useAppNavigation, useToolParams } from '@/navigation/hooks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useSavedEntry } from '@/store/useSavedEntry';
-import { dotted, exactCost } from '@/utils/format';
+import { dotted, exactCost, highestCost } from '@/utils/format';
 
 import { CostLine } from '../components/CostLine';
 import { listFieldProps, useRunInput } from '../components/keywordField';
@@ -43,6 +44,10 @@ function ChooseButton({
   );
 }
 
+function ArrowCost({ request }: { request: RunRequest }): ReactElement {
+  return <Text voice="note">{dotted('The arrow chooses for you', highestCost(useStartCost(request)))}</Text>;
+}
+
 export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -71,6 +76,12 @@ export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
   const isFirstVisit = useAppSelector((state) => state.recentSeeds.length === 0);
   const isComposing = !entry || wouldStartAnew || isTyping;
   const priced = isComposing && (field.value === '' ? ANY_SEED : request);
+  const wouldScoreAll = !priced && entry?.output.mode === 'choose' && request;
+
+  function pick(picked: RunRequest): void {
+    field.onChangeText(textOf(picked));
+    void start(picked);
+  }
 
   const samples = <SampleSuggestions of="topics" onPick={field.submit} />;
   return (
@@ -96,6 +107,7 @@ export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
           onFocus={() => setTyping(true)}
         />
         {priced && <CostLine request={priced} />}
+        {wouldScoreAll && <ArrowCost request={wouldScoreAll} />}
         {priced && request?.mode === 'auto' && (
           <ChooseButton request={{ ...request, mode: 'choose' }} onPress={start} />
         )}
@@ -112,7 +124,7 @@ export function KeywordScreen({ tool }: ToolScreenProps): ReactElement {
             />
           )}
           {samples}
-          <StartingPoints onPick={field.submit} />
+          <StartingPoints onPick={pick} />
           <Shortlist />
         </Page>
       )}

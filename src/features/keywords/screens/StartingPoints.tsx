@@ -3,30 +3,39 @@ import { type ReactElement, useMemo } from 'react';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/layout';
 import { SectionLabel } from '@/components/ui/Text';
+import type { RecentSeed } from '@/domain/model/keywordRun';
 import { useAppSelector } from '@/store/hooks';
 import { selectScope } from '@/store/selectors';
 import { useMyUploads } from '@/store/useMyUploads';
+import { uniqueBy } from '@/utils/collections';
 
-import { asSeed } from '../ideas/runRequest';
+import { asSeed, type RunRequest } from '../ideas/runRequest';
 import { seedsFromUploads } from '../ideas/seedsFromUploads';
 
 interface Props {
-  onPick(seed: string): void;
+  onPick(request: RunRequest): void;
 }
+
+type Seed = Pick<RecentSeed, 'seed' | 'mode'>;
 
 function Seeds({
   label,
   testID,
   seeds,
   onPick,
-}: Props & { label: string; testID: string; seeds: string[] }): ReactElement | null {
+}: Props & { label: string; testID: string; seeds: Seed[] }): ReactElement | null {
   if (seeds.length === 0) return null;
   return (
     <Column gap={4}>
       <SectionLabel>{label}</SectionLabel>
       <ChipGroup label={label}>
-        {[...new Set(seeds)].map((seed) => (
-          <Chip key={seed} testID={testID} label={seed} onPress={() => onPick(asSeed(seed))} />
+        {uniqueBy(seeds, ({ seed }) => seed).map(({ seed, mode }) => (
+          <Chip
+            key={seed}
+            testID={testID}
+            label={seed}
+            onPress={() => onPick({ mode, phrases: [asSeed(seed)] })}
+          />
         ))}
       </ChipGroup>
     </Column>
@@ -37,21 +46,16 @@ function Seeds({
 export function StartingPoints({ onPick }: Props): ReactElement {
   const { source, locale } = useAppSelector(selectScope);
   const recent = useAppSelector((state) => state.recentSeeds).filter(
-    (run) => run.source === source && !run.isList,
+    (run) => run.source === source && run.mode !== 'list',
   );
   const { uploads } = useMyUploads(source);
   const suggested = useMemo(
-    () => seedsFromUploads(uploads ?? [], locale.language),
+    () => seedsFromUploads(uploads ?? [], locale.language).map((seed): Seed => ({ seed, mode: 'auto' })),
     [uploads, locale.language],
   );
   return (
     <>
-      <Seeds
-        label="Recent seeds"
-        testID="recent-seed"
-        seeds={recent.map(({ seed }) => seed)}
-        onPick={onPick}
-      />
+      <Seeds label="Recent seeds" testID="recent-seed" seeds={recent} onPick={onPick} />
       <Seeds label="From your uploads" testID="upload-seed" seeds={suggested} onPick={onPick} />
     </>
   );

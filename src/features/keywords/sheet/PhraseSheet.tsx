@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Sheet } from '@/components/sheet/Sheet';
 import { Button } from '@/components/ui/Button';
@@ -31,6 +32,7 @@ export function PhraseSheet({ item, isScoring, onScore, onClose }: Props): React
   const sample = source === 'sample';
   const creator = useAppSelector(selectCreators)[source];
   const scores = useScores(evidence, source);
+  const body = useRef<ScrollView>(null);
   const cost = useFromRuns((runs) => runs.costToScore([item]));
 
   return (
@@ -40,6 +42,7 @@ export function PhraseSheet({ item, isScoring, onScore, onClose }: Props): React
       leading={<ScoreRing scores={scores} size={54} />}
       trailing={<StarButton row={row} scope={{ source, locale }} />}
       footer={<PhraseActions row={row} source={source} locale={locale} scores={scores} onLeave={onClose} />}
+      bodyRef={body}
       onClose={onClose}
     >
       {needsScoring(row) && !isScoring && (
@@ -53,7 +56,9 @@ export function PhraseSheet({ item, isScoring, onScore, onClose }: Props): React
       {sample && <Text voice="note">Sample data: these videos are invented, not from YouTube.</Text>}
       {!!evidence?.top.length && <TopTen evidence={evidence} creator={creator} sample={sample} />}
       {evidence && scores && <SpecFigureTiles evidence={evidence} scores={scores} />}
-      {!!evidence?.top.length && <ScoreGuide evidence={evidence} creator={creator} />}
+      {!!evidence?.top.length && (
+        <ScoreGuide evidence={evidence} creator={creator} onShown={() => body.current?.scrollToEnd()} />
+      )}
       <Text voice="measure">
         {dotted(originInWords(row), locale.region, evidence && dateAndTime(evidence.measuredAt))}
       </Text>

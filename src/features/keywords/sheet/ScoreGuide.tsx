@@ -37,8 +37,14 @@ function stepsFor(evidence: Evidence, creator: Creator): string[] {
   ];
 }
 
+interface Props {
+  evidence: Evidence;
+  creator: Creator;
+  onShown(): void;
+}
+
 /** The opportunity rule, worked through with this phrase's own figures. */
-export function ScoreGuide({ evidence, creator }: { evidence: Evidence; creator: Creator }): ReactElement {
+export function ScoreGuide({ evidence, creator, onShown }: Props): ReactElement {
   const [isShown, setShown] = useState(false);
   if (!isShown) {
     return (
@@ -48,7 +54,7 @@ export function ScoreGuide({ evidence, creator }: { evidence: Evidence; creator:
     );
   }
   return (
-    <Column gap={6}>
+    <Column gap={6} onLayout={onShown}>
       {stepsFor(evidence, creator).map((step) => (
         <Text key={step} voice="note" color="ink">
           {step}
