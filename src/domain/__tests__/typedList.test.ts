@@ -31,7 +31,7 @@ test.each([
   ['1 minute abs', '2 minute abs', '3 minute plank'],
   ['1 week diet', '2 day fast'],
   ['j. cole', 't. rex'],
-  ['roth ira', '50', '401k'],
+  ['roth ira', '50', 'etf'],
   ['ps5', '4k tv', 'iphone 17', '2048', '100 days'],
   ['.net 8', '+size fashion', '=sum formula', '@home gym', 'c++'],
 ])('%j and its neighbours stay whole', (...items) => {

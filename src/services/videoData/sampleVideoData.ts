@@ -2,6 +2,7 @@ import { Failure, type FailureKind } from '@/domain/model/failure';
 import type { Upload } from '@/domain/model/video';
 import { isPresent } from '@/utils/collections';
 import { once } from '@/utils/once';
+import { Pacer } from '@/utils/pacer';
 import { pause, toIso } from '@/utils/time';
 
 import { type Catalogue, createSampleLibrary } from './sampleLibrary';
@@ -29,17 +30,16 @@ export function latestUploads({ videos }: Catalogue, channelId: string): Upload[
 /** The stand-in for YouTube, and what the app runs on without a key. It answers at once and caches nothing. */
 export function createSampleVideoData(): SampleVideoData {
   let failure: FailureKind | null = null;
-  let isWarm = false;
+  const pacer = new Pacer();
   const library = once(() => createSampleLibrary(Date.now()));
+  // A run's first search would otherwise invent the library and index it in one long stretch.
+  const warmUp = once(() => {
+    library();
+    return pause(0);
+  });
 
   async function answer<T>(find: (catalogue: Catalogue) => T | undefined): Promise<T> {
     if (failure && failure !== 'videoNotFound') throw new Failure(failure);
-    if (!isWarm) {
-      // Inventing the library and indexing it each take a slice of time.
-      library();
-      await pause(0);
-      isWarm = true;
-    }
     const found = find(library());
     // "Not found" would be a claim about YouTube, which the library cannot make.
     if (found === undefined) throw new Failure('notInSample');
@@ -76,7 +76,7 @@ export function createSampleVideoData(): SampleVideoData {
         channels.find(({ id, handle }) => id === name || handle === `@${name.toLowerCase()}`),
       ),
     uploads: ({ id }, count) => answer((catalogue) => latestUploads(catalogue, id).slice(0, count)),
-    freePage: search,
+    freePage: (query) => warmUp().then(() => pacer.run(() => search(query))),
     costOf: () => 0,
     subscribeToCosts: () => () => undefined,
 

@@ -88,12 +88,10 @@ export class Scorer {
     const { data, locale } = this.options;
     const search =
       this.searches.get(phrase) ??
-      this.pacer
-        .run(() => data.freePage({ phrase, locale }))
-        .then(
-          (page) => page ?? this.inTurn(() => this.pay(phrase)),
-          (error) => this.note(error),
-        );
+      data.freePage({ phrase, locale }).then(
+        (page) => page ?? this.inTurn(() => this.pay(phrase)),
+        (error) => this.note(error),
+      );
     this.searches.set(phrase, search);
     return search;
   }
