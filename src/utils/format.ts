@@ -1,9 +1,8 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import { once } from './once';
-import { MINUTE_MS } from './time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
 const UNITS = [
   [1e9, 'B'],
@@ -67,10 +66,17 @@ export function shortDate(moment: Moment): string {
   return dateFormat().format(new Date(moment));
 }
 
+const SPANS = [
+  [DAY_MS, 'day'],
+  [HOUR_MS, 'hour'],
+  [MINUTE_MS, 'minute'],
+] as const;
+
 /** "just now", "5 hours ago". */
 export function timeAgo(moment: Moment, now: number): string {
-  if (now - new Date(moment).getTime() < MINUTE_MS) return 'just now';
-  return formatDistanceStrict(moment, now, { addSuffix: true });
+  const elapsed = now - new Date(moment).getTime();
+  const span = SPANS.find(([length]) => elapsed >= length);
+  return span ? `${counted(Math.round(elapsed / span[0]), span[1])} ago` : 'just now';
 }
 
 export function dateAndTime(moment: Moment): string {

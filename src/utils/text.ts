@@ -76,3 +76,14 @@ export function capitalize(text: string, language?: string): string {
     first === 'i' && isTurkish(text, language) ? 'İ' : first.toUpperCase(),
   );
 }
+
+const LETTER = /\p{L}/u;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+export function hasLetter(text: string): boolean {
+  return LETTER.test(text);
+}
+
+export function hasLetterOrDigit(text: string): boolean {
+  return LETTER_OR_DIGIT.test(text);
+}

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { MAX_INPUT_LENGTH } from '@/domain/input/inputs';
 import { RADIUS } from '@/theme/measures';
 import { themedStyles, usePalette } from '@/theme/useTheme';
+import { clamp, sum } from '@/utils/numbers';
 
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -22,6 +23,14 @@ export interface FieldProps extends TextInputProps {
   error?: string;
   hint?: string;
   beside?: ReactNode;
+}
+
+const MOST_LINES = 3;
+
+/** A one-line field would turn a pasted list's line ends into spaces. In this one, Enter still submits. */
+export function listFieldProps(text: string, charactersPerLine = 28): TextInputProps {
+  const lines = sum(text.split('\n').map((line) => Math.ceil(line.length / charactersPerLine) || 1));
+  return { multiline: true, blurOnSubmit: true, numberOfLines: clamp(lines, 1, MOST_LINES) };
 }
 
 export function Field({

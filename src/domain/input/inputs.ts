@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { groupedNumber } from '@/utils/format';
-import { characterCount } from '@/utils/text';
+import { characterCount, hasLetterOrDigit } from '@/utils/text';
 
 import { type ChannelRef, parseChannelLink, parseVideoLink } from './links';
 import { toPhrase, toTopic } from './phrase';
@@ -38,7 +38,7 @@ function shortText(clean: (text: string) => string, longest: number): InputRule<
     .transform(clean)
     .refine((text) => characterCount(text) >= 2, 'Too short: type at least 2 characters')
     .refine((text) => characterCount(text) <= longest, tooLong)
-    .refine((text) => /[\p{L}\p{N}]/u.test(text), 'Use at least one letter or digit');
+    .refine(hasLetterOrDigit, 'Use at least one letter or digit');
 }
 
 export const seedInput = (language: string): InputRule<string> =>

@@ -1,4 +1,4 @@
-import { tidy } from '@/utils/text';
+import { hasLetterOrDigit, tidy } from '@/utils/text';
 
 import { toTopic } from './phrase';
 
@@ -10,7 +10,7 @@ const BULLETS = /^(?:[•·‣⁃・■-◿]+ ?|(?:[-–—*+>→✓☐]+|\[[ x]
 const NUMBERING = /^(?:#?\d{1,3}(?:\.?\)|\.(?!\d))|[([]\d{1,3}[)\]]|\(?[a-z]\)|[①-⑳]) ?/i;
 /** "2 - " or "2 " may as well begin a phrase. */
 const LOOSE_NUMBER = /^#?(\d{1,3})(?: ?[-–—:])? /;
-const BARE_NUMBER = /^\d+ (\p{L}+)/u;
+const BARE_NUMBER = /^\d+ ([^\s\d:–—-]+)/;
 const BOLD = /\*\*(.+?)\*\*/g;
 const LETTERING = /^[a-z]\. /i;
 const FIGURE = /^[\d\s.,%$€£+-]+[km]?$/i;
@@ -41,7 +41,7 @@ export function splitList(text: string): string[] {
     .flatMap(cellsOf)
     .flatMap((cell) => tidy(cell).replace(BOLD, '$1').match(ITEM) ?? [])
     .map((item) => toTopic(toTopic(item).replace(BULLETS, '')))
-    .filter((item) => /[\p{L}\p{N}]/u.test(item));
+    .filter(hasLetterOrDigit);
   // Alone, "1. FC Köln" is a name.
   if (items.length < 2) return items;
   const numbering = isLooselyNumbered(items) ? LOOSE_NUMBER : isLettered(items) ? LETTERING : NUMBERING;

@@ -1,7 +1,7 @@
 import type { Video } from '@/domain/model/video';
 import { listOf, uniqueBy } from '@/utils/collections';
 import { once } from '@/utils/once';
-import { tidy } from '@/utils/text';
+import { hasLetter, tidy } from '@/utils/text';
 
 import { isFunctionWord, isUnspaced, wordsOf } from './words';
 
@@ -49,7 +49,7 @@ const HOST = /(?: (?:with|by|con|com|avec|mit|с) (.+)|^(.+?)(?:'s |の|의 ))/i
 const POSSESSIVE = /'s\b/gi;
 /** Where joined words meet: at a capital, a digit or a change of script. */
 const SEAM =
-  /(\p{Ll}(?=\p{Lu})|\p{Lu}(?=\p{Lu}\p{Ll}{2})|[a-zA-Z](?=[\d\u0370-\u1DFF\u3040-\uD7AF])|[\d\u0370-\u1DFF\u3040-\uD7AF](?=[a-zA-Z])|[\u30A0-\u30FF](?![\u30A0-\u30FF])|[^\u30A0-\u30FF](?=[\u30A0-\u30FF]))/gu;
+  /(\p{Ll}(?=\p{Lu})|[A-Z](?=[A-Z][a-z]{2})|[a-zA-Z](?=[\d\u0370-\u1DFF\u3040-\uD7AF])|[\d\u0370-\u1DFF\u3040-\uD7AF](?=[a-zA-Z])|[\u30A0-\u30FF](?![\u30A0-\u30FF])|[^\u30A0-\u30FF](?=[\u30A0-\u30FF]))/gu;
 
 function piecesOf(text: string): string[] {
   return wordsOf(tidy(text).replace(POSSESSIVE, '').replace(SEAM, '$1 '));
@@ -118,7 +118,7 @@ export function createNameCheck(
   const isOrdinary = (word: string): boolean =>
     COMMON_WORDS.has(word) || isFunctionWord(word) || isInSubject(word);
   const canBeName = (name: string): boolean =>
-    name.length >= (isUnspaced(name) ? 2 : 3) && /\p{L}/u.test(name) && !isOrdinary(name);
+    name.length >= (isUnspaced(name) ? 2 : 3) && hasLetter(name) && !isOrdinary(name);
 
   const channels = uniqueBy(videos, ({ channelTitle }) => channelTitle).map(({ channelTitle }) =>
     namesOf(channelTitle, isOrdinary),

@@ -4,11 +4,13 @@ import { capitalize, characterCount, lowerCase } from '@/utils/text';
 import { isFunctionWord } from './words';
 
 /** Dots, "@" and "#" stay with their word, so that "node.js" and "@name" gain no capital inside. */
-const WORD = /(?:[@#]|(?<!\S)\.)?[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}_]|(?:\.'?|')(?=[\p{L}\p{N}]))*/gu;
+const WORD = /(?:[@#]|(?<!\S)\.)?(?![.'])(?:(?:\.'?|')?[\p{L}\p{N}][\p{M}_]*)+/gu;
 const SMALL_WORD = /^(?:a|an|the|and|or|but|of|in|on|at|to|for|from|with|by|as|vs)$/i;
 /** "RTX", "EC2", "ASP.NET" and "VII" are not Caps Lock. */
 const CODE_NAME = /^[B-DF-HJ-NP-TV-XZ]+$|^[IVX]+$|[\d.]/;
 const NAMED_BY_LETTER = /\b(?:vitamin|hepatitis|series?) $/i;
+const ENDS_IN_WORD = /[\p{L}\p{N},+#%'][ -]$/u;
+const LAST_DOT = /(?<!\.[^\s\d]?)\.$/u;
 const DOTTED_INITIALS = /^[a-z](?:\.[a-z])+$/;
 
 /** Common names that one leading capital would misspell. */
@@ -44,7 +46,7 @@ export function inTitleCase(text: string, language = 'en'): string {
     const [before, after] = [text.slice(0, start), text.slice(start + typed.length)];
     const touchesAmpersand = before.endsWith('&') || after.startsWith('&');
     if (touchesAmpersand && typed.length <= 2) return typed.toUpperCase();
-    const isMidPhrase = /[\p{L}\p{N},+#%'][ -]$/u.test(before) && /^\.?[ -][^|(–—-]/.test(after);
+    const isMidPhrase = ENDS_IN_WORD.test(before) && /^\.?[ -][^|(–—-]/.test(after);
     const isLetterA =
       /^a$/i.test(typed) && (NAMED_BY_LETTER.test(before) || SMALL_WORD.test(after.split(' ')[1] ?? ''));
     if (
@@ -65,7 +67,7 @@ function withoutLooseEnd(text: string): string {
 
 /** Only an abbreviation, such as "U.S.", keeps it. */
 function withoutLastDot(text: string): string {
-  return text.replace(/(?<!\.\p{L}?)\.$/u, '');
+  return text.replace(LAST_DOT, '');
 }
 
 /** A topic as it stands apart in a title or a hook. */
@@ -88,7 +90,7 @@ const NEGATION = String.raw`(?:\b(?:never|not|no|stop|avoid|quit|dont|nunca|jama
 
 /** Where a text can end, the surest first: after a sentence, at other punctuation, or before a further phrase. */
 const BREAKS = [
-  /(?<=[?!…؟।]|\.\.|[\p{L}\p{N}]{4}\.)\s|\n|(?<=。)/gu,
+  /(?<=[?!…؟।]|\.\.|[^\s.]{4}\.)\s|\n|(?<=。)/gu,
   /[:;]\s|\s[|/•–—-]+\s|[|([【]|(?<=】)| #(?=\p{L})/gu,
   /[,،]\s|、|(?<=[\u3040-\u9FFF]) /g,
   // Not within the first three words, which may be a name: "Attack on Titan".

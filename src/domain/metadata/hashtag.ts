@@ -1,5 +1,5 @@
 import { isPresent } from '@/utils/collections';
-import { characterCount, lowerCase, tidy } from '@/utils/text';
+import { characterCount, hasLetter, lowerCase, tidy } from '@/utils/text';
 
 import { shortened } from '../language/prose';
 import { askedAction } from '../language/topicShape';
@@ -13,7 +13,7 @@ const SPELLINGS: [symbol: RegExp, spelled: string][] = [
   [/(?<=[a-z\d]\+*)\+/g, 'plus'],
   [/(?<=\b[a-z])[#♯]/g, 'sharp'],
   [/(?<=\b[a-g])♭/g, 'flat'],
-  [/(?<=(?<![\p{L}'])[a-z]) ?& ?(?=[a-z](?!\p{L}))/gu, 'n'],
+  [/(?<=(?<![a-zà-ɏ'])[a-z]) ?& ?(?=[a-z](?![a-zà-ɏ]))/gu, 'n'],
   [/(?<=[a-z\d] ?)&/g, 'and'],
   [/(?<![^\s#(])\.(?=[a-z])/g, 'dot'],
   [/(?<=\d),(?=\d{3}\b)/g, ''],
@@ -24,9 +24,9 @@ const SPELLINGS: [symbol: RegExp, spelled: string][] = [
 ];
 /** Persian and Indic scripts spell with joiners, which stay between letters. */
 const UNUSABLE =
-  /[^\p{L}\p{M}\p{N}_\u200C\u200D]|\uFE0F|\u20E3|(?<![\p{L}\p{M}])[\u200C\u200D]|[\u200C\u200D](?!\p{L})/gu;
+  /[^\p{L}\p{M}\p{N}_\u200C\u200D]|\uFE0F|\u20E3|(?<![\u0600-\u0DFF])[\u200C\u200D]|[\u200C\u200D](?![\u0600-\u0DFF])/gu;
 /** The "#" that opens a hashtag, unlike those of "C#" and "episode #5". */
-const OPENING_MARK = /(?<!(?<![\p{L}\p{N}])[a-z])#(?=[\p{N}_]*\p{L})/iu;
+const OPENING_MARK = /(?<!(?<![\dà-ɏa-z])[a-z])#(?=[\p{N}_]*\p{L})/iu;
 
 /** A valid hashtag from any text, or null when nothing usable is left. */
 function toHashtag(text: string, language: string): string | null {
@@ -34,7 +34,7 @@ function toHashtag(text: string, language: string): string | null {
     (spelling, [symbol, spelled]) => spelling.replace(symbol, spelled),
     lowerCase(tidy(text), language),
   ).replace(UNUSABLE, '');
-  return /\p{L}/u.test(body) && characterCount(body) <= USABLE_LENGTH ? `#${body}` : null;
+  return hasLetter(body) && characterCount(body) <= USABLE_LENGTH ? `#${body}` : null;
 }
 
 /** One hashtag for each text, or several where it holds several: "#yoga #calm". */

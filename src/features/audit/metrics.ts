@@ -4,7 +4,7 @@ import type { AuditMetric } from '@/domain/model/history';
 import type { Upload } from '@/domain/model/video';
 import { countWhere, isPresent } from '@/utils/collections';
 import { clamp, mean, sum } from '@/utils/numbers';
-import { characterCount, lowerCase } from '@/utils/text';
+import { characterCount, hasLetter, lowerCase } from '@/utils/text';
 import { DAY_MS } from '@/utils/time';
 
 export const FULL_ENGAGEMENT = 0.05;
@@ -20,7 +20,7 @@ export type Metrics = Record<AuditMetric, number | null>;
 /** Each counted once. A `#` inside a link, or before digits alone, is not one. */
 export function hashtagCount({ title, description }: Pick<Upload, 'title' | 'description'>): number {
   const found = `${title}\n${description}`.replace(LINK, ' ').match(HASHTAG) ?? [];
-  return new Set(found.filter((hashtag) => /\p{L}/u.test(hashtag)).map((hashtag) => lowerCase(hashtag))).size;
+  return new Set(found.filter(hasLetter).map((hashtag) => lowerCase(hashtag))).size;
 }
 
 const within = (value: number, lowest: number, highest: number): boolean =>

@@ -2,13 +2,15 @@ import { type ReactElement, useEffect } from 'react';
 import { useFieldArray, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
 import { Button, IconButton } from '@/components/ui/Button';
-import { ErrorText, Field, type FieldProps } from '@/components/ui/Field';
+import { ErrorText, Field, type FieldProps, listFieldProps } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 
 import { rowsAfterPaste } from './chapterList';
 import type { ChapterRow } from './chapters';
 import { type DescriptionBrief, MAX_CHAPTERS, type TypedDescription } from './form';
+
+const CHARACTERS_PER_LINE = 18;
 
 export function ChapterRows({
   form: { control, getValues, setValue, trigger },
@@ -31,11 +33,8 @@ export function ChapterRows({
   }
 
   const propsOf = (row: number, field: keyof ChapterRow): Omit<FieldProps, 'label'> => ({
+    ...listFieldProps(rows[row]?.[field] ?? '', CHARACTERS_PER_LINE),
     hideLabel: true,
-    // A one-line field would turn a pasted list's line ends into spaces.
-    multiline: true,
-    blurOnSubmit: true,
-    numberOfLines: 1,
     value: rows[row]?.[field] ?? '',
     onChangeText: (text) => change(row, field, text),
     // Only an outline: the message is too long for either narrow field, so it goes under the whole row.

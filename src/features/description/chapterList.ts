@@ -5,7 +5,7 @@ import { type ChapterRow, formatTimestamp, parseTimestamp } from './chapters';
 const TIME = String.raw`\d{1,3}(?::\d{1,2}){1,3}(?:[.,;]\d+)?`;
 /** A time that stands as a word, with any number before it, brackets around it or end time after it. */
 const TIME_MARK = new RegExp(
-  String.raw`(?<![\p{L}\p{N}:])(?:\d{1,3}\. )?[([]?(${TIME})(?: ?[-–—] ?${TIME})?[)\]]?(?!:?\d)`,
+  String.raw`(?<![\w:])(?:\d{1,3}\. )?[([]?(${TIME})(?: ?[-–—] ?${TIME})?[)\]]?(?!:?\d)`,
   'gu',
 );
 const SEPARATORS = /^(?:[\s:|•*,–—-]|\.(?= ))+|[\s:|•*,–—-]+$/g;

@@ -4,7 +4,7 @@ import { pasteableTags, tagsThatFit } from '@/domain/metadata/tagLimit';
 import type { OutputOf } from '@/domain/model/history';
 import type { Video } from '@/domain/model/video';
 import { countWhere, uniqueBy } from '@/utils/collections';
-import { lowerCase, tidy } from '@/utils/text';
+import { hasLetterOrDigit, lowerCase, tidy } from '@/utils/text';
 
 export const TOP_VIDEOS = 10;
 export const FEWEST_TAGS = 15;
@@ -35,7 +35,7 @@ export function tagKey(tag: string): string {
 }
 
 function tagsIn(stored: string): string[] {
-  return pasteableTags(tidy(stored)).filter((tag) => /[\p{L}\p{N}]/u.test(tag) && !PLAYER_SETTING.test(tag));
+  return pasteableTags(tidy(stored)).filter((tag) => hasLetterOrDigit(tag) && !PLAYER_SETTING.test(tag));
 }
 
 /** The phrase, then the rest by how many channels use each, then by views. A tag keeps its first spelling. */

@@ -17,7 +17,7 @@ function readOwnTags(text: string): string[] | null {
   // A list loses its quotes, so an inch mark passes through it as a prime.
   const marked = OPENING_QUOTE.test(text) ? text : text.replace(/["”]/g, '″');
   const tags = splitList(marked)
-    .flatMap((item) => (/^#\p{L}/u.test(item) ? item.split(/(?:^| )#/) : item))
+    .flatMap((item) => (/^#[^\d\s]/.test(item) ? item.split(/(?:^| )#/) : item))
     .flatMap((item) => pasteableTags(tidy(item.replace(/″/g, '"'))));
   return tags.length > 0 ? uniqueBy(tags, tagKey) : null;
 }

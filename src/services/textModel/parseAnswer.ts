@@ -13,7 +13,7 @@ const SURE_MARK = /^(?:[-*•] |\(?\d{1,2}\))/;
 /** These can also open a phrase: "3. Liga", "5 - Minute Yoga". "1.21 update" and "5:2 diet" match neither. */
 const ORDINAL = /^(\d{1,2})[.、](?=\D)/;
 const NUMBER_AND_DASH = /^(\d{1,2})(?::| [-–]) /;
-const QUOTED = /^(["'`])((?:(?!\1)[^]|(?<=\p{L})'(?=\p{L}))*)\1,?$/u;
+const QUOTED = /^(["'`])((?:(?!\1)[^]|(?<=[^\s,'])'(?=[^\s,']))*)\1,?$/u;
 
 function withoutThinking(text: string): string {
   // In bare JSON, such a tag is part of an item.

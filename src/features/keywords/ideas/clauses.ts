@@ -22,7 +22,7 @@ export interface Word {
 
 /** A word with the marks that belong to it, as in ".net", "r&b", "c++" and "1,000", or else one other character. */
 const PIECE =
-  /(?:(?<![^ ([])\.(?=[a-z])|[#@$])?[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}\u200C]|['.&-][\p{L}\p{N}]|(?<=\d)[,/]\d)*(?:\+\+?|#(?![^ ,)]))?|\S/gu;
+  /(?:(?<![^ ([])\.(?=[a-z])|[#@$])?(?!['.&,/-])(?:(?:['.&-]|(?<=\d)[,/](?=\d))?[\p{L}\p{N}][\p{M}\u200C]*)+(?:\+\+?|#(?![^ ,)]))?|\S/gu;
 const MATCH_SCORE = /\b\d+ [-–x×] \d+\b/g;
 const IS_WORD = /^[.$]?[\p{L}\p{N}]/u;
 

@@ -3,6 +3,7 @@ import { createNameCheck } from '@/domain/language/channelNames';
 import { containsPhrase, isFunctionWord, isUnspaced, wordsOf } from '@/domain/language/words';
 import type { Video } from '@/domain/model/video';
 import { isPresent, uniqueBy } from '@/utils/collections';
+import { hasLetter } from '@/utils/text';
 
 import { signatureOf } from './signature';
 
@@ -21,8 +22,7 @@ export function seedsFromUploads(uploads: readonly Video[], language: string): s
       .flatMap((text) => rule.safeParse(text).data ?? [])
       .filter((seed) => {
         const words = wordsOf(seed);
-        const isWhole =
-          words.length <= MOST_WORDS && !isFunctionWord(words.at(-1) ?? '') && /\p{L}/u.test(seed);
+        const isWhole = words.length <= MOST_WORDS && !isFunctionWord(words.at(-1) ?? '') && hasLetter(seed);
         return isWhole && !namesChannel(seed, 1);
       });
 

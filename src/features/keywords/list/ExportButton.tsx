@@ -9,6 +9,7 @@ import { exportCsv } from '@/services/device/exportCsv';
 import { toCsv } from './csv';
 import type { ListedPhrase } from './useListedPhrases';
 
+const SHORT_WORD = /[\p{L}\p{M}\p{N}]{1,12}/gu;
 const WORDS_IN_FILE_NAME = 5;
 
 export function ExportButton({
@@ -21,7 +22,7 @@ export function ExportButton({
   const toast = useToast();
   const { mutate, isPending } = useMutation({
     mutationFn() {
-      const words = (name.match(/[\p{L}\p{M}\p{N}]{1,12}/gu) ?? []).slice(0, WORDS_IN_FILE_NAME);
+      const words = (name.match(SHORT_WORD) ?? []).slice(0, WORDS_IN_FILE_NAME);
       return exportCsv(`${['keywords', ...words, localDay(Date.now())].join('-')}.csv`, toCsv(phrases));
     },
     onError: () => toast({ text: 'The file could not be written or shared', problem: true }),

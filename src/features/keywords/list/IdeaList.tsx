@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
+import { Field, listFieldProps } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
 import { SectionLabel, Text } from '@/components/ui/Text';
@@ -11,7 +11,6 @@ import { firstMessage } from '@/domain/input/inputs';
 import type { Idea, KeywordRun } from '@/domain/model/keywordRun';
 import { dotted, exactCost } from '@/utils/format';
 
-import { listFieldProps } from '../components/keywordField';
 import { originInWords } from '../components/wording';
 import { runInput } from '../ideas/runRequest';
 import { lacksPhrase } from '../run/runRules';

@@ -7,6 +7,7 @@ import { ToolInput } from '@/components/tool/ToolInput';
 import type { ToolScreenProps } from '@/components/tool/types';
 import { useToolField } from '@/components/tool/useToolField';
 import { IconButton, TextButton } from '@/components/ui/Button';
+import { listFieldProps } from '@/components/ui/Field';
 import { Page, Pinned, Row } from '@/components/ui/layout';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
@@ -16,7 +17,7 @@ import { useSavedEntry } from '@/store/useSavedEntry';
 import { dotted, exactCost, highestCost } from '@/utils/format';
 
 import { CostLine } from '../components/CostLine';
-import { listFieldProps, useRunInput } from '../components/keywordField';
+import { useRunInput } from '../components/useRunInput';
 import { type RunRequest, textOf } from '../ideas/runRequest';
 import { Shortlist } from '../list/Shortlist';
 import { refreshMyChannel } from '../options/myChannel';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
+import { Field, listFieldProps } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
 import type { ToolScreenProps } from '@/components/tool/types';
@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useMoves } from '@/navigation/hooks';
 
 import { CostLine } from '../components/CostLine';
-import { listFieldProps, useRunInput } from '../components/keywordField';
+import { useRunInput } from '../components/useRunInput';
 
 /** The Keyword tool's card on the Tools home, from which a run can start. */
 export function SeedCard({ tool }: ToolScreenProps): ReactElement {

@@ -8,13 +8,16 @@ import { useMoves } from '@/navigation/hooks';
 import type { HandOffParams, HandOffRoute } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
 import { useSearchCost } from '@/store/useSearchCost';
+import { useTextRoom } from '@/theme/useTextRoom';
 import { dotted, exactCost, highestCost } from '@/utils/format';
 
-import { useRunInput } from '../components/keywordField';
+import { useRunInput } from '../components/useRunInput';
 import { barePhrases } from '../components/wording';
 import { asSeed, type RunRequest, textOf } from '../ideas/runRequest';
 import { useFromRuns, useStartCost } from '../run/useRuns';
 import type { Scores } from '../scoring/assessment';
+
+const ROOM_FOR_ICONS = 375;
 
 interface Props extends ScopedRow {
   scores: Scores | null;
@@ -35,6 +38,7 @@ function ExploreButton({ request, onPress }: { request: RunRequest; onPress(): v
 
 export function PhraseActions({ row, source, locale, scores, onLeave }: Props): ReactElement {
   const moves = useMoves();
+  const hasRoom = useTextRoom() >= ROOM_FOR_ICONS;
   const { copy } = useCopyAndShare(source === 'sample');
   // Other tools run on today's data, which a saved row need not have come from.
   const sourceNow = useAppSelector((state) => state.session.source);
@@ -56,7 +60,7 @@ export function PhraseActions({ row, source, locale, scores, onLeave }: Props): 
         <Button
           grow
           testID="send-to-tags"
-          icon="pricetags-outline"
+          icon={hasRoom ? 'pricetags-outline' : undefined}
           label={dotted('Get tags', exactCost(tagsCost))}
           onPress={() => handOff('tags')}
         />
@@ -64,7 +68,7 @@ export function PhraseActions({ row, source, locale, scores, onLeave }: Props): 
           grow
           testID="send-to-tracker"
           kind="secondary"
-          icon="trending-up-outline"
+          icon={hasRoom ? 'trending-up-outline' : undefined}
           label="Track rank"
           onPress={() => handOff('trackerAdd', { ...locale, ...research })}
         />
