@@ -53,13 +53,26 @@ test('Back from an entry far down returns to the same place, in a list that stil
   await openHistory(app, 80);
   const wanted = app.id('history-row').filter({ hasText: 'topic 30' });
   await app.id('history-row').first().hover();
-  while (!(await wanted.isVisible())) await page.mouse.wheel(0, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(wanted).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
   await wanted.hover();
   const place = await wanted.boundingBox();
   await wanted.click();
   await app.tap('tag-chip', 'back');
   await expect(wanted).toBeInViewport();
   await expect.poll(() => wanted.boundingBox()).toEqual(place);
+  // Opened mid-scroll, and left just after that scroll has ended behind it.
+  await wanted.getByText('topic 30').evaluate(async (title) => {
+    const wait = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+    for (let parent = title; parent; parent = parent.parentElement) parent.dispatchEvent(new Event('scroll'));
+    title.click();
+    await wait(120);
+    document.querySelector('[data-testid=back]').click();
+    await wait(300);
+  });
+  await expect(wanted).toBeInViewport();
   await app.tap('tab-settings', 'tab-history');
   await expect.poll(() => wanted.boundingBox()).toEqual(place);
   expect(await app.id('history-row').count()).toBeLessThan(40);

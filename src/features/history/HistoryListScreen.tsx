@@ -1,8 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { Activity, type ReactElement, useCallback, useMemo, useState } from 'react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { type ReactElement, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { Button, TextButton } from '@/components/ui/Button';
@@ -16,12 +13,12 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import type { ToolId } from '@/domain/model/history';
 import { TOOLS } from '@/features/tools/catalog';
 import { useMoves } from '@/navigation/hooks';
-import type { HistoryItem, HistoryList } from '@/services/storage/historyStore';
+import type { HistoryList } from '@/services/storage/historyStore';
 import { useServices } from '@/store/hooks';
 import { GUTTER } from '@/theme/measures';
 
 import { findEntries } from './findEntries';
-import { HistoryRow } from './HistoryRow';
+import { HistoryRows } from './HistoryRows';
 import { type HistoryActions, useHistoryActions, useHistoryList } from './useHistory';
 
 const FILTERS = [{ id: null, name: 'All' }, ...Object.values(TOOLS)];
@@ -52,29 +49,6 @@ function NothingToShow({ list }: { list: HistoryList }): ReactElement {
     >
       <Button label="Open Tools" onPress={() => moves.toTab('Tools')} />
     </StateMessage>
-  );
-}
-
-function Rows({ items, actions }: { items: HistoryItem[]; actions: HistoryActions }): ReactElement {
-  const moves = useMoves();
-  const open = useCallback((entry: string) => moves.open('historyEntry', { entry }), [moves]);
-  // A browser gives a covered screen no size. Awake, the list would find every row flat, draw them all and lose its place.
-  const isAsleep = !useIsFocused() && Platform.OS === 'web';
-  return (
-    <Activity mode={isAsleep ? 'hidden' : 'visible'}>
-      <GestureHandlerRootView>
-        <FlashList
-          data={items}
-          keyExtractor={(item) => item.key}
-          renderItem={({ item }) => (
-            <HistoryRow item={item} onOpen={open} onPin={actions.pin} onDelete={actions.remove} />
-          )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.gutter}
-        />
-      </GestureHandlerRootView>
-    </Activity>
   );
 }
 
@@ -112,7 +86,7 @@ function Entries({ list, actions }: { list: HistoryList; actions: HistoryActions
       </ScrollView>
       {shown.length > 0 ? (
         // A new search starts from the top.
-        <Rows key={`${tool} ${query}`} items={shown} actions={actions} />
+        <HistoryRows key={`${tool} ${query}`} items={shown} actions={actions} />
       ) : (
         <Page>
           <NothingToShow list={list} />
