@@ -42,14 +42,10 @@ export function Chip({ label, onPress, testID, role = 'button', checked, badge }
             />
           </Svg>
         )}
-        <Text testID="chip-label" color={checked === false ? 'softInk' : 'ink'} style={styles.label}>
+        <Text color={checked === false ? 'softInk' : 'ink'} style={styles.label}>
           {label}
         </Text>
-        {badge && (
-          <Text testID="chip-badge" voice="measure">
-            {badge.text}
-          </Text>
-        )}
+        {badge && <Text voice="measure">{badge.text}</Text>}
       </View>
     </Touchable>
   );

@@ -13,11 +13,12 @@ import { failureKindOf } from '@/domain/model/failure';
 import { channelLinkInput } from '@/domain/input/inputs';
 import type { ChannelRef } from '@/domain/input/links';
 import { FREE_AUDITS } from '@/domain/model/quota';
+import { findChannel } from '@/store/findChannel';
 import { useAppDispatch, useAppSelector, useSelectorNow } from '@/store/hooks';
 import { selectAuditCredits, selectMyChannel } from '@/store/selectors';
 import { compactCount, counted, dotted } from '@/utils/format';
 
-import { auditChannel, findChannel } from './auditChannel';
+import { auditChannel } from './auditChannel';
 import { AuditResult } from './AuditResult';
 import { useAuditAllowance, useOnReward } from './credits';
 

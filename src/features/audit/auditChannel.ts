@@ -1,30 +1,20 @@
-import { Failure } from '@/domain/model/failure';
 import type { EntryOf } from '@/domain/model/history';
 import type { ChannelRef } from '@/domain/input/links';
-import { type Channel, LATEST_UPLOADS } from '@/domain/model/video';
+import { LATEST_UPLOADS } from '@/domain/model/video';
+import { findChannel } from '@/store/findChannel';
 import type { AppThunk } from '@/store/services';
 import type { Draft } from '@/store/newEntry';
 
 import { measure, overallScore } from './metrics';
 import { tipsFor } from './tips';
 
-/** An audit costs a credit, and is often run to see what an edit did, so nothing cached will do. */
-const FRESH = { fresh: true };
-
-export function findChannel(ref: ChannelRef): AppThunk<Promise<Channel>> {
-  return async (_dispatch, getState, { videoData }) => {
-    const channel = await videoData[getState().session.source].channel(ref, FRESH);
-    if (!channel) throw new Failure('channelNotFound');
-    return channel;
-  };
-}
-
 /** Three requests and no search. */
 export function auditChannel(ref: ChannelRef): AppThunk<Promise<Draft<EntryOf<'audit'>>>> {
   return async (dispatch, getState, { videoData }) => {
     const { source } = getState().session;
     const channel = await dispatch(findChannel(ref));
-    const latest = await videoData[source].uploads(channel, LATEST_UPLOADS, FRESH);
+    // An audit costs a credit, and is often run to see what an edit did, so nothing cached will do.
+    const latest = await videoData[source].uploads(channel, LATEST_UPLOADS, { fresh: true });
     const uploads = latest.filter(({ kind }) => kind !== 'unaired');
     const metrics = measure(uploads);
     const output = {

@@ -6,7 +6,7 @@ import type { AppThunk } from '@/store/services';
 import { findTagEntry, saveTagEntry } from '@/store/tagEntries';
 import { isPresent } from '@/utils/collections';
 
-import { FEWEST_TAGS, suggestTags, TOP_VIDEOS } from './rankTags';
+import { suggestTagsFrom } from './rankTags';
 import { withChoicesOf } from './tagChoices';
 
 type Tags = OutputOf<'tags'>;
@@ -16,10 +16,7 @@ function fetchTags({ source, locale }: SearchScope, phrase: string): AppThunk<Pr
     const data = videoData[source];
     const topic = { phrase, ownName: selectMyChannel(getState(), source)?.title };
     const ids = (await data.search({ phrase, locale })).hits.map(({ videoId }) => videoId);
-    const tagsOf = async (wanted: string[]): Promise<Tags> =>
-      suggestTags(topic, (await data.videos(wanted)).filter(isPresent));
-    const fromTop = await tagsOf(ids.slice(0, TOP_VIDEOS));
-    return fromTop.tags.length < FEWEST_TAGS ? tagsOf(ids) : fromTop;
+    return suggestTagsFrom(topic, ids, async (wanted) => (await data.videos(wanted)).filter(isPresent));
   };
 }
 

@@ -6,7 +6,7 @@ import type { Video } from '@/domain/model/video';
 import { countWhere, uniqueBy } from '@/utils/collections';
 import { hasLetterOrDigit, lowerCase, tidy } from '@/utils/text';
 
-export const TOP_VIDEOS = 10;
+const TOP_VIDEOS = 10;
 export const FEWEST_TAGS = 15;
 const MOST_TAGS = 30;
 /** A tag that adds more words than this to the phrase is a sentence, and often a video's title. */
@@ -56,7 +56,8 @@ function tally(phrase: string, videos: readonly Tagged[]): [Tally, ...Tally[]] {
 
 /** Any other tag that one channel alone uses is likely about its video and no other. */
 function isCloseTo(phrase: string, tag: string): boolean {
-  const added = countWhere(termsOf(tag), (term) => shareFound([term], indexText(phrase)) === 0);
+  const phraseText = indexText(phrase);
+  const added = countWhere(termsOf(tag), (term) => shareFound([term], phraseText) === 0);
   return shareFound(termsOf(phrase), indexText(tag)) > 0 && added <= MOST_WORDS_ADDED;
 }
 
@@ -88,4 +89,14 @@ export function suggestTags({ phrase, ownName = '' }: Topic, videos: readonly Ta
     selected: tagsThatFit(onTopic.map(({ tag }) => tag)),
     videosUsed,
   };
+}
+
+/** Looks up the results past the top ten only when those give too few tags. */
+export async function suggestTagsFrom<Result>(
+  topic: Topic,
+  results: readonly Result[],
+  lookUp: (wanted: readonly Result[]) => Promise<readonly Tagged[]>,
+): Promise<OutputOf<'tags'>> {
+  const fromTop = suggestTags(topic, await lookUp(results.slice(0, TOP_VIDEOS)));
+  return fromTop.tags.length < FEWEST_TAGS ? suggestTags(topic, await lookUp(results)) : fromTop;
 }

@@ -1,17 +1,16 @@
 import { shallowEqual } from 'react-redux';
 
 import type { ChannelRef } from '@/domain/input/links';
-import { Failure } from '@/domain/model/failure';
+import { findChannel } from '@/store/findChannel';
 import { selectMyChannel } from '@/store/selectors';
 import type { AppThunk } from '@/store/services';
 import { myChannelSet } from '@/store/slices/settings';
 
 /** Null removes it. It costs no search, and a failure leaves the channel from before. */
 export function saveMyChannel(ref: ChannelRef | null): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { videoData }) => {
+  return async (dispatch, getState) => {
     const { source } = getState().session;
-    const channel = ref && (await videoData[source].channel(ref, { fresh: true }));
-    if (ref && !channel) throw new Failure('channelNotFound');
+    const channel = ref && (await dispatch(findChannel(ref)));
     dispatch(myChannelSet({ source, channel: channel && { ...channel, setsSize: true } }));
   };
 }

@@ -19,7 +19,7 @@ import { sum } from '@/utils/numbers';
 
 import type { RunRequest } from '../ideas/runRequest';
 import { placingOf } from '../scoring/evidence';
-import { askModel, mineIdeas } from './ideaSources';
+import { askModel, ideasFromResults } from './ideaSources';
 import { type Job, Jobs } from './Jobs';
 import { optionsKeyOf, recentRunKey } from './recentRun';
 import * as rules from './runRules';
@@ -210,7 +210,7 @@ export class KeywordRuns {
     const { language } = entry.output.locale;
     const { phraseCount } = this.store.getState().settings;
 
-    const mining = mineIdeas(scorer, seed, language);
+    const mining = ideasFromResults(scorer, seed, language);
     const model = await askModel(this.services, scorer.signal, seed, language);
     // A model's phrases go ahead without the seed's videos, but not to a sample library that lacks the seed.
     const goesAhead = Array.isArray(model) && entry.output.mode === 'auto' && !sample;

@@ -6,7 +6,11 @@ import { NO_IDEAS, type Sources } from './runRules';
 import type { Scorer } from './Scorer';
 
 /** Null if the seed's videos cannot be had. Where there are none, even its variations are not worth offering. */
-export async function mineIdeas(scorer: Scorer, seed: string, language: string): Promise<FoundIdeas | null> {
+export async function ideasFromResults(
+  scorer: Scorer,
+  seed: string,
+  language: string,
+): Promise<FoundIdeas | null> {
   const videos = await scorer.firstPageVideos(seed);
   return videos && (videos.length > 0 ? findIdeas(seed, language, videos, Date.now()) : NO_IDEAS);
 }

@@ -7,7 +7,7 @@ import { DAY_MS } from '@/utils/time';
 const MONTH_MS = (365.25 / 12) * DAY_MS;
 
 export const SMALL_CHANNEL = 100_000;
-export const REACH_MULTIPLE = 10;
+const REACH_MULTIPLE = 10;
 /** A new channel is taken to be this large, as ten times nothing would leave no one within its reach. */
 const SMALLEST_SIZE = 100;
 

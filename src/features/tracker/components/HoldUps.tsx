@@ -9,6 +9,7 @@ import { useMoves } from '@/navigation/hooks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { countWhere, uniqueBy } from '@/utils/collections';
 import { counted, dotted, highestCost } from '@/utils/format';
+import { sum } from '@/utils/numbers';
 
 import { retryDailyChecks, waitsForKey } from '../checks';
 
@@ -33,7 +34,7 @@ export function HoldUps({ items }: { items: readonly TrackedItem[] }): ReactElem
       )}
       {uniqueBy(failures, ({ kind }) => kind).map(({ kind }) => {
         const failed = failures.filter((failure) => failure.kind === kind);
-        const cost = failed.reduce((sum, { source }) => sum + mostSearchesPerCheck(source), 0);
+        const cost = sum(failed.map(({ source }) => mostSearchesPerCheck(source)));
         const retry = {
           label: dotted('Try again', highestCost(cost)),
           onPress: () => void dispatch(retryDailyChecks(failed)),
